@@ -1,0 +1,83 @@
+import { array, object } from 'yup';
+import { tidy } from '../../utils/text';
+import { fitsGrid, overlaps } from '../grid';
+import { MAX_LENGTH, RANGE } from '../limits';
+import type { BoxFormat, Compartment, GridRect, Id, Shape } from '../records';
+import { nameField, numberField, optionalText, readNumber } from './fields';
+
+export interface CompartmentValues extends GridRect {
+  id: Id;
+  label: string;
+  capacityMl: string;
+}
+
+export interface FormatValues {
+  name: string;
+  shape: Shape;
+  /** In reading order. */
+  compartments: CompartmentValues[];
+}
+
+export interface FormatDraft extends Omit<BoxFormat, 'createdAt'> {
+  compartments: Compartment[];
+}
+
+const CAPACITY = { ...RANGE.capacityMl, unit: 'ml' } as const;
+
+/** Why these rectangles are not a box, or null if they are one. */
+export function layoutProblem(rects: readonly GridRect[]): string | null {
+  if (rects.length === 0) return 'Draw at least one compartment';
+  if (!rects.every(fitsGrid)) return 'Compartments must stay on the grid';
+  const anyOverlap = rects.some((rect, index) =>
+    rects.slice(index + 1).some(other => overlaps(rect, other)),
+  );
+  return anyOverlap ? 'Compartments cannot overlap' : null;
+}
+
+export const formatSchema = object({
+  name: nameField(MAX_LENGTH.formatName),
+  compartments: array(
+    object({
+      label: optionalText(MAX_LENGTH.label),
+      capacityMl: numberField(CAPACITY),
+    }),
+  ).test((_, { parent, createError }) => {
+    const message = layoutProblem((parent as FormatValues).compartments);
+    return message === null || createError({ message });
+  }),
+});
+
+function rectOf({ gridX, gridY, gridW, gridH }: GridRect): GridRect {
+  return { gridX, gridY, gridW, gridH };
+}
+
+export function formatValues(
+  format: BoxFormat | undefined,
+  compartments: readonly Compartment[],
+): FormatValues {
+  return {
+    name: format?.name ?? '',
+    shape: format?.shape ?? 'rectangle',
+    compartments: compartments.map(compartment => ({
+      ...rectOf(compartment),
+      id: compartment.id,
+      label: compartment.label ?? '',
+      capacityMl: String(compartment.capacityMl),
+    })),
+  };
+}
+
+export function formatDraft(formatId: Id, values: FormatValues): FormatDraft {
+  return {
+    id: formatId,
+    name: tidy(values.name),
+    shape: values.shape,
+    compartments: values.compartments.map(compartment => ({
+      ...rectOf(compartment),
+      id: compartment.id,
+      formatId,
+      label: tidy(compartment.label) || null,
+      capacityMl: readNumber(compartment.capacityMl, CAPACITY),
+    })),
+  };
+}

@@ -1,0 +1,129 @@
+import type { CalendarDate } from '../utils/dates';
+
+export type Id = string;
+/** An instant in ISO 8601, in UTC, so that text order is time order. */
+export type Timestamp = string;
+
+export const SHAPES = ['rectangle', 'round', 'oval', 'tiered'] as const;
+export type Shape = (typeof SHAPES)[number];
+
+export const UNITS = ['g', 'kg', 'ml', 'l', 'pcs', 'tbsp', 'tsp'] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const WEEK_STARTS = ['mon', 'sun'] as const;
+export type WeekStartsOn = (typeof WEEK_STARTS)[number];
+
+export interface BoxFormat {
+  id: Id;
+  name: string;
+  shape: Shape;
+  createdAt: Timestamp;
+}
+
+export interface GridRect {
+  gridX: number;
+  gridY: number;
+  gridW: number;
+  gridH: number;
+}
+
+export interface Compartment extends GridRect {
+  id: Id;
+  formatId: Id;
+  label: string | null;
+  capacityMl: number;
+}
+
+export interface Dish {
+  id: Id;
+  name: string;
+  portionMl: number;
+  prepMinutes: number;
+  keepsDays: number;
+  holdsCold: boolean;
+  travelsWell: boolean;
+  roomTempHours: number;
+  notes: string | null;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+export interface PrepStep {
+  id: Id;
+  dishId: Id;
+  position: number;
+  text: string;
+}
+
+export interface Ingredient {
+  id: Id;
+  dishId: Id;
+  position: number;
+  name: string;
+  nameKey: string;
+  qtyPerPortion: number;
+  unit: Unit;
+}
+
+/** The parts of a dish that load on demand. */
+export interface Recipe {
+  ingredients: Ingredient[];
+  prepSteps: PrepStep[];
+}
+
+export interface Eater {
+  id: Id;
+  name: string;
+  formatId: Id;
+  portionScale: number;
+  colour: string;
+  createdAt: Timestamp;
+}
+
+/** One eater's box on one date. */
+export interface PlanDay {
+  id: Id;
+  eaterId: Id;
+  date: CalendarDate;
+}
+
+export interface Placement {
+  id: Id;
+  planDayId: Id;
+  dishId: Id;
+  /** Null, with `packOrder`, while the dish needs a place. */
+  compartmentId: Id | null;
+  packOrder: number | null;
+  /** Rises with each drop in a box, so "added last" survives a reorder. */
+  dropOrder: number;
+  portions: number;
+}
+
+export interface ShoppingItem {
+  id: Id;
+  /** The Monday inside the week, whichever day the week starts on. */
+  weekStart: CalendarDate;
+  key: string;
+  name: string;
+  unit: Unit;
+  /** Zero on a hidden row that only remembers a tick. */
+  totalQty: number;
+  checked: boolean;
+  /** The total when it was ticked, with kg as g and l as ml. */
+  checkedQty: number | null;
+  manual: boolean;
+}
+
+export interface Settings {
+  id: 'settings';
+  weekStartsOn: WeekStartsOn;
+  busyMinutesThreshold: number;
+  unitSystem: 'metric';
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  id: 'settings',
+  weekStartsOn: 'mon',
+  busyMinutesThreshold: 60,
+  unitSystem: 'metric',
+};

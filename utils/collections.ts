@@ -1,0 +1,72 @@
+interface Identified {
+  id: string;
+}
+
+/** Caches by identity. Records never change in place, so it is never stale. */
+export function cached<Input extends object, Output>(
+  compute: (input: Input) => Output,
+): (input: Input) => Output {
+  const results = new WeakMap<Input, Output>();
+  return input => {
+    if (!results.has(input)) results.set(input, compute(input));
+    return results.get(input) as Output;
+  };
+}
+
+const indexById = cached(
+  (rows: readonly Identified[]) => new Map(rows.map(row => [row.id, row])),
+);
+
+export function findById<Row extends Identified>(
+  rows: readonly Row[],
+  id: string,
+): Row | undefined {
+  return indexById(rows).get(id) as Row | undefined;
+}
+
+/** For ids that a foreign key guarantees. */
+export function getById<Row extends Identified>(
+  rows: readonly Row[],
+  id: string,
+): Row {
+  const row = findById(rows, id);
+  if (!row) throw new Error(`No record has the id ${id}`);
+  return row;
+}
+
+export function idsOf(rows: readonly Identified[]): string[] {
+  return rows.map(row => row.id);
+}
+
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  keyOf: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** A sorted copy. Later keys break ties, as Hermes's sort may not be stable. */
+export function sortBy<Item>(
+  items: readonly Item[],
+  ...keys: ((item: Item) => string | number)[]
+): Item[] {
+  return [...items].sort((first, second) => {
+    for (const keyOf of keys) {
+      const a = keyOf(first);
+      const b = keyOf(second);
+      if (a !== b) return a < b ? -1 : 1;
+    }
+    return 0;
+  });
+}
+
+export function unique<Item>(items: readonly Item[]): Item[] {
+  return [...new Set(items)];
+}

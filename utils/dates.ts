@@ -1,0 +1,46 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A day as `YYYY-MM-DD`. It is not an instant, so no clock change moves it. */
+export type CalendarDate = string;
+
+export function toCalendarDate(instant: Date): CalendarDate {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+export function shiftDate(date: CalendarDate, days: number): CalendarDate {
+  return toCalendarDate(addDays(parseISO(date), days));
+}
+
+export function dateRun(first: CalendarDate, length: number): CalendarDate[] {
+  return Array.from({ length }, (_, offset) => shiftDate(first, offset));
+}
+
+export function daysBetween(from: CalendarDate, to: CalendarDate): number {
+  return differenceInCalendarDays(parseISO(to), parseISO(from));
+}
+
+/** 0 for Sunday to 6 for Saturday. */
+export function weekdayOf(date: CalendarDate): number {
+  return parseISO(date).getDay();
+}
+
+const PATTERNS = {
+  weekday: 'EEE',
+  day: 'd',
+  weekdayDay: 'EEE d',
+  dayMonth: 'd MMM',
+  short: 'EEE d MMM',
+  spoken: 'EEEE d MMMM',
+  year: 'yyyy',
+};
+
+export function formatDate(
+  date: CalendarDate,
+  pattern: keyof typeof PATTERNS,
+): string {
+  return format(parseISO(date), PATTERNS[pattern]);
+}

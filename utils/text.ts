@@ -1,0 +1,67 @@
+/** Letters whose stroke or ligature Unicode does not treat as an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
+/** Typed text as it is stored. SQLite would end a string at a NUL. */
+export function tidy(text: string): string {
+  return text.replace(/\0/g, '').trim();
+}
+
+export function codePointCount(text: string): number {
+  return [...text].length;
+}
+
+/** Equal for two spellings of one name. Accents stay: pâte is not pâté. */
+export function toNameKey(name: string): string {
+  return name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[‘’ʼ]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** For searching and sorting, which ignore accents as well. */
+export function toSearchKey(name: string): string {
+  return toNameKey(name)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .replace(/[øłđıßæœ]/g, letter => PLAIN_LETTERS[letter] ?? letter);
+}
+
+export function initialOf(name: string): string {
+  const [first = ''] = name;
+  return first.toUpperCase();
+}
+
+export function countOf(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** "Mia", "Mia and Leo", "Mia, Leo and Sam". Hermes has no `ListFormat`. */
+export function listOf(names: readonly string[]): string {
+  const last = names.at(-1) ?? '';
+  return names.length > 1
+    ? `${names.slice(0, -1).join(', ')} and ${last}`
+    : last;
+}
+
+/** Joins the parts that apply. */
+export function joinParts(
+  parts: readonly (string | false | null | undefined)[],
+  separator = ' · ',
+): string {
+  return parts.filter(Boolean).join(separator);
+}
