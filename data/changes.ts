@@ -1,0 +1,39 @@
+import type { Id } from '../models/records';
+import type { Change, RowChange } from '../models/tables';
+import { findById, idsOf } from '../utils/collections';
+
+function sameRow<Row extends object>(a: Row, b: Row | undefined): boolean {
+  const columns = Object.keys(a) as (keyof Row)[];
+  return b !== undefined && columns.every(column => a[column] === b[column]);
+}
+
+/** The least that must be written to turn `before` into `after`. */
+export function diffRows<Row extends { id: Id }>(
+  before: readonly Row[],
+  after: readonly Row[],
+): RowChange<Row> {
+  return {
+    put: after.filter(row => !sameRow(row, findById(before, row.id))),
+    remove: idsOf(before).filter(id => !findById(after, id)),
+  };
+}
+
+function touchesRows({ put = [], remove = [] }: RowChange<unknown>): boolean {
+  return put.length + remove.length > 0;
+}
+
+export function isEmptyChange(change: Change): boolean {
+  return !Object.values(change).some(touchesRows);
+}
+
+/** Untouched rows, and an untouched table, keep their identity. */
+export function applyRows<Row extends { id: Id }>(
+  rows: Row[],
+  change: RowChange<Row> = {},
+): Row[] {
+  if (!touchesRows(change)) return rows;
+  const next = new Map(rows.map(row => [row.id, row]));
+  change.put?.forEach(row => next.set(row.id, row));
+  change.remove?.forEach(id => next.delete(id));
+  return [...next.values()];
+}
