@@ -1,0 +1,26 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { Repository } from './repository';
+import { NewerDatabaseError, openSqliteRepository } from './sqliteRepository';
+
+export type OpenProblem = 'newerVersion' | 'otherTab' | 'unreadable';
+
+export async function openDeviceRepository(): Promise<Repository> {
+  const database = await openDatabaseAsync('bento.db');
+  try {
+    return await openSqliteRepository(database);
+  } catch (error) {
+    // Releases the file, so that Retry starts afresh.
+    await database.closeAsync();
+    throw error;
+  }
+}
+
+export function openProblemOf(error: unknown): OpenProblem {
+  if (error instanceof NewerDatabaseError) return 'newerVersion';
+  // A browser lends the file to one tab, and only the message says so.
+  return /access handle|modifications? (are )?(not )?allowed/i.test(
+    String(error),
+  )
+    ? 'otherTab'
+    : 'unreadable';
+}
