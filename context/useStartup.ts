@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import {
+  openDeviceRepository,
+  openProblemOf,
+  type OpenProblem,
+} from '../storage/deviceDatabase';
+import { readPreference, writePreference } from '../storage/preferences';
+import { openPlanner, type Planner } from './planner';
+
+type Startup =
+  | { status: 'opening' }
+  | { status: 'failed'; problem: OpenProblem }
+  | { status: 'ready'; planner: Planner; lastTab: string | null };
+
+async function start(): Promise<Startup> {
+  try {
+    const [repository, savedWeek, lastTab] = await Promise.all([
+      openDeviceRepository(),
+      readPreference('selectedWeek'),
+      readPreference('lastTab'),
+    ]);
+    const planner = await openPlanner(
+      { repository, newId: randomUUID, now: () => new Date() },
+      savedWeek,
+    );
+    planner.store.subscribe(({ week }, previous) => {
+      if (week !== previous.week) writePreference('selectedWeek', week);
+    });
+    return { status: 'ready', planner, lastTab };
+  } catch (error) {
+    console.warn('The database did not open', error);
+    return { status: 'failed', problem: openProblemOf(error) };
+  }
+}
+
+/** Opens the database and loads what the first screen needs. */
+export function useStartup() {
+  const [startup, setStartup] = useState<Startup>({ status: 'opening' });
+  const isOpening = startup.status === 'opening';
+
+  useEffect(() => {
+    if (isOpening) start().then(setStartup);
+  }, [isOpening]);
+
+  return { ...startup, retry: () => setStartup({ status: 'opening' }) };
+}
