@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+import { layout } from '../../styles/layout';
+import { danger, palette } from '../../styles/palette';
+import { variants } from '../../styles/variants';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    gap: 6,
+    borderRadius: 10,
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+  },
+  primary: { backgroundColor: palette.accent },
+  quiet: { backgroundColor: palette.accentTint },
+  danger: { backgroundColor: danger.tint },
+  link: { paddingHorizontal: 8 },
+});
+
+const LABEL_COLOUR = {
+  primary: palette.onColour,
+  quiet: palette.accentText,
+  danger: danger.text,
+  link: palette.accentText,
+};
+
+interface ButtonProps extends TappableProps {
+  label: string;
+  icon?: IconName;
+  tone?: keyof typeof LABEL_COLOUR;
+}
+
+export function Button({
+  label,
+  icon,
+  tone = 'primary',
+  style,
+  ...props
+}: ButtonProps) {
+  const colour = LABEL_COLOUR[tone];
+  return (
+    <Tappable
+      aria-label={label}
+      {...props}
+      style={[layout.target, variants(styles, 'button', tone), style]}
+    >
+      {icon && <Icon name={icon} size={16} colour={colour} />}
+      <AppText
+        variant={tone === 'link' ? 'label' : 'name'}
+        colour={colour}
+        style={[layout.shrink, layout.centredText]}
+      >
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}

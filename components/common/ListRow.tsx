@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { palette } from '../../styles/palette';
+import { joinParts } from '../../utils/text';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: palette.card,
+    borderRadius: 12,
+    marginBottom: 8,
+    paddingRight: 4,
+  },
+  main: { flex: 1, gap: 12, padding: 12 },
+});
+
+interface ListRowProps {
+  badge: ReactNode;
+  name: string;
+  detail: string;
+  /** What the badge shows, for those who cannot see it. */
+  badgeLabel?: string;
+  onPress: () => void;
+  /** Sits at the right, outside the row's own button. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  badge,
+  name,
+  detail,
+  badgeLabel,
+  onPress,
+  children,
+}: ListRowProps) {
+  return (
+    <View style={styles.card}>
+      <Tappable
+        aria-label={joinParts([name, detail, badgeLabel], ', ')}
+        style={[layout.row, styles.main]}
+        onPress={onPress}
+      >
+        {badge}
+        <View style={layout.fill}>
+          <AppText variant="name">{name}</AppText>
+          <AppText variant="detail" colour={palette.muted}>
+            {detail}
+          </AppText>
+        </View>
+      </Tappable>
+      {children}
+    </View>
+  );
+}

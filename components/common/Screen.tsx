@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH } from '../../styles/layout';
+import { palette } from '../../styles/palette';
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: palette.ground },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+  },
+});
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Off where a tab bar or the tray already clears the home bar. */
+  padsBottom?: boolean;
+  avoidsKeyboard?: boolean;
+}
+
+/** Starts at the top of the window, so the keyboard needs no header offset. */
+export function Screen({
+  children,
+  padsBottom = true,
+  avoidsKeyboard = true,
+}: ScreenProps) {
+  const { top, bottom } = useSafeAreaInsets();
+  const insets = { paddingTop: top, paddingBottom: padsBottom ? bottom : 0 };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={avoidsKeyboard}
+      style={styles.ground}
+    >
+      <View style={[styles.column, insets]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}

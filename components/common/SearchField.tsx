@@ -1,0 +1,59 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { layout, TOUCH_TARGET } from '../../styles/layout';
+import { palette } from '../../styles/palette';
+import { fonts } from '../../styles/typography';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+const styles = StyleSheet.create({
+  field: {
+    flex: 1,
+    paddingLeft: 12,
+    borderRadius: 12,
+    backgroundColor: palette.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 4,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: palette.ink,
+  },
+});
+
+const PROMPT = 'Search your larder';
+
+interface SearchFieldProps {
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchField({ query, onChange }: SearchFieldProps) {
+  return (
+    <View style={[layout.row, styles.field]}>
+      <Icon name="search" size={16} />
+      <TextInput
+        aria-label={PROMPT}
+        placeholder={PROMPT}
+        placeholderTextColor={palette.muted}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={query}
+        onChangeText={onChange}
+        style={styles.input}
+      />
+      {query !== '' && (
+        <IconButton
+          icon="x"
+          size={18}
+          label="Clear search"
+          colour={palette.muted}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { FormikProvider, getIn, useFormik, type FormikValues } from 'formik';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  Keyboard,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  type TextInputInstance,
+  type ScrollViewInstance,
+} from 'react-native';
+import type { ISchema } from 'yup';
+import { layout } from '../../styles/layout';
+import { FAILED, trySave } from '../../utils/device/toasts';
+import { BackHeader } from '../common/BackHeader';
+import { Button } from '../common/Button';
+import { Screen } from '../common/Screen';
+import { InputRegistry } from './TextField';
+import { useLeaveGuard } from './useLeaveGuard';
+
+const styles = StyleSheet.create({
+  save: { marginRight: 12 },
+});
+
+/** Resolves to false when the user backs out, which keeps the form open. */
+type Outcome = Promise<boolean | void>;
+
+interface FormScreenProps<Values> {
+  title: string;
+  initialValues: Values;
+  schema: ISchema<unknown>;
+  onSave: (values: Values) => Outcome;
+  deletion?: { label: string; onDelete: () => Outcome };
+  scrollRef?: Ref<ScrollViewInstance>;
+  children: ReactNode;
+}
+
+/** An editor. Save is in the header, where no keyboard can hide it. */
+export function FormScreen<Values extends FormikValues>({
+  title,
+  initialValues,
+  schema,
+  onSave,
+  deletion,
+  scrollRef,
+  children,
+}: FormScreenProps<Values>) {
+  const [inputs] = useState(() => new Map<string, TextInputInstance>());
+  // Errors wait for the first Save, so that none appears under a moving thumb.
+  const [triedToSave, setTriedToSave] = useState(false);
+  const [finished, setFinished] = useState(false);
+  const busy = useRef(false);
+
+  async function finishWith(work: () => Outcome) {
+    if (busy.current) return;
+    busy.current = true;
+    const outcome = await trySave(work());
+    if (outcome === FAILED || outcome === false) {
+      busy.current = false;
+    } else {
+      Keyboard.dismiss();
+      setFinished(true);
+    }
+  }
+
+  const form = useFormik({
+    initialValues,
+    validationSchema: schema,
+    validateOnChange: triedToSave,
+    onSubmit: values => finishWith(async () => onSave(values)),
+  });
+  useLeaveGuard(form.dirty, finished);
+
+  async function save() {
+    setTriedToSave(true);
+    const errors = await form.validateForm();
+    [...inputs].find(([name]) => getIn(errors, name))?.[1].focus();
+    await form.submitForm();
+  }
+
+  return (
+    // iOS scrolls the focused field clear by its insets; Android, by resizing.
+    <Screen avoidsKeyboard={Platform.OS === 'android'}>
+      <BackHeader title={title}>
+        <Button label="Save" style={styles.save} onPress={save} />
+      </BackHeader>
+      <ScrollView
+        ref={scrollRef}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.page}
+      >
+        <FormikProvider value={form}>
+          <InputRegistry value={inputs}>{children}</InputRegistry>
+        </FormikProvider>
+        {deletion && (
+          <Button
+            tone="danger"
+            icon="trash-2"
+            label={deletion.label}
+            onPress={() => finishWith(deletion.onDelete)}
+          />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}

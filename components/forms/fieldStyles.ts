@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET } from '../../styles/layout';
+import { danger, palette } from '../../styles/palette';
+import { fonts } from '../../styles/typography';
+
+export const fieldStyles = StyleSheet.create({
+  field: { gap: 4 },
+  /** Fields side by side, level at the top when only one has an error. */
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  /** Sets one of a list's entries apart from the one above. */
+  entry: {
+    gap: 8,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+  },
+  /** Lines a button up with an input, below that input's label. */
+  besideInput: { marginTop: 23 },
+  frame: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 12,
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: palette.edge,
+  },
+  input: {
+    paddingVertical: 10,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: palette.ink,
+  },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  invalid: { borderColor: danger.text, backgroundColor: danger.tint },
+});

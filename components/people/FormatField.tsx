@@ -1,0 +1,58 @@
+import { useField } from 'formik';
+import { View } from 'react-native';
+import { usePlannerState } from '../../context/PlannerContext';
+import { compartmentsOf } from '../../data/compartments';
+import { inOrderAdded } from '../../data/eaters';
+import type { Id } from '../../models/records';
+import { layout } from '../../styles/layout';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Tappable } from '../common/Tappable';
+import { TickBox } from '../common/TickBox';
+import { useCreateAndReturn } from '../common/useCreateAndReturn';
+import { FormatThumbnail } from '../formats/FormatThumbnail';
+import { FieldError } from '../forms/FieldError';
+
+interface FormatFieldProps {
+  onDescribeBox: (formatId: Id) => void;
+}
+
+export function FormatField({ onDescribeBox }: FormatFieldProps) {
+  const { formats, compartments } = usePlannerState(state => state.household);
+  const [{ value }, { error }, { setValue }] = useField<Id>('formatId');
+  const describeBox = useCreateAndReturn('formats', onDescribeBox, setValue);
+
+  return (
+    <Card title="Box">
+      <FieldError error={error} />
+      {formats.length > 0 && (
+        <View role="radiogroup" aria-label="Box">
+          {inOrderAdded(formats).map(({ id, name, shape }) => (
+            <Tappable
+              key={id}
+              role="radio"
+              aria-label={name}
+              aria-checked={id === value}
+              style={[layout.target, layout.row]}
+              onPress={() => setValue(id)}
+            >
+              <TickBox round ticked={id === value} />
+              <AppText style={layout.fill}>{name}</AppText>
+              <FormatThumbnail
+                shape={shape}
+                compartments={compartmentsOf(compartments, id)}
+              />
+            </Tappable>
+          ))}
+        </View>
+      )}
+      <Button
+        tone="quiet"
+        icon="plus"
+        label="Describe a box you own"
+        onPress={describeBox}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { COLUMN_WIDTH, MARGIN } from '../../styles/layout';
+import { danger, palette } from '../../styles/palette';
+import { variants } from '../../styles/variants';
+import { AppText } from '../common/AppText';
+
+const styles = StyleSheet.create({
+  host: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: COLUMN_WIDTH,
+    marginHorizontal: MARGIN,
+    paddingHorizontal: MARGIN,
+    paddingVertical: 12,
+    borderRadius: 12,
+    backgroundColor: palette.ink,
+  },
+  failure: { backgroundColor: danger.text },
+});
+
+function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+  if (!isVisible) return null;
+  return (
+    <View
+      testID="toast"
+      style={variants(styles, 'toast', { failure: type === 'failure' })}
+    >
+      <AppText variant="label" colour={palette.onColour}>
+        {text1}
+      </AppText>
+    </View>
+  );
+}
+
+const config = { notice: renderToast, failure: renderToast };
+
+/** Clear of the header and the tab bar, and never in the way of a tap. */
+export function ToastHost() {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View aria-hidden style={styles.host}>
+      <Toast config={config} topOffset={top + 60} bottomOffset={bottom + 72} />
+    </View>
+  );
+}
