@@ -1,0 +1,76 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { BoxView } from '../../data/boxView';
+import { GRID } from '../../models/limits';
+import type { Id } from '../../models/records';
+import { layout, MARGIN } from '../../styles/layout';
+import { useContentWidth } from '../common/useContentWidth';
+import { OUTLINE_INSET } from '../formats/BoxOutline';
+import { PackingList } from '../packing/PackingList';
+import { Tray } from '../tray/Tray';
+import { BoxDrawing } from './BoxDrawing';
+import { FloatingChip } from './FloatingChip';
+import { StatusLine } from './StatusLine';
+import { useDragTracker } from './useDragTracker';
+
+const styles = StyleSheet.create({
+  // The keyboard lifts the tray into the list's room, and then the status line's.
+  aboveTray: { flex: 1, overflow: 'hidden' },
+  box: { paddingHorizontal: MARGIN, paddingTop: 4, gap: 10 },
+});
+
+const TALL_WINDOW = 740;
+const LARGE_TEXT = 1.2;
+
+interface BoxWorkspaceProps {
+  view: BoxView;
+  onOpenPrepSheet: (dishId: Id) => void;
+  onNewDish: (dishId: Id) => void;
+}
+
+/** The box, its status line, the packing order and the tray. */
+export function BoxWorkspace({
+  view,
+  onOpenPrepSheet,
+  onNewDish,
+}: BoxWorkspaceProps) {
+  const { eater, format, gauges, rows, needPlace } = view;
+  const { height, fontScale } = useWindowDimensions();
+  const grid = {
+    width: useContentWidth() - 2 * OUTLINE_INSET,
+    height: GRID.rows * (height < TALL_WINDOW ? 46 : 56),
+  };
+  const tracker = useDragTracker(eater.formatId, grid);
+  const pageScrolls = fontScale > LARGE_TEXT;
+
+  const box = (
+    <View style={styles.box}>
+      <BoxDrawing
+        shape={format.shape}
+        gauges={gauges}
+        grid={grid}
+        tracker={tracker}
+      />
+      <StatusLine gauges={gauges} />
+    </View>
+  );
+
+  return (
+    <View style={layout.fill}>
+      <View style={styles.aboveTray}>
+        {!pageScrolls && box}
+        <PackingList
+          rows={rows}
+          header={pageScrolls && box}
+          onOpenPrepSheet={onOpenPrepSheet}
+        />
+      </View>
+      <Tray
+        needPlace={needPlace}
+        portionScale={eater.portionScale}
+        tracker={tracker}
+        onNewDish={onNewDish}
+      />
+      <FloatingChip tracker={tracker} portionScale={eater.portionScale} />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import type { Helping } from '../../data/gauges';
+import { helpingLabel } from '../../data/gaugeWords';
+import type { Id } from '../../models/records';
+import { layout } from '../../styles/layout';
+import { palette } from '../../styles/palette';
+import { listedHelpings, type GaugeMetrics } from './gaugeMetrics';
+import { GaugeText } from './GaugeText';
+
+interface GaugeDishesProps {
+  helpings: Helping[];
+  previewId: Id | null;
+  metrics: GaugeMetrics;
+}
+
+export function GaugeDishes({
+  helpings,
+  previewId,
+  metrics,
+}: GaugeDishesProps) {
+  const { listed, unlisted, hasMoreLine } = listedHelpings(
+    helpings,
+    metrics.dishLines,
+  );
+  const line = { size: metrics.dish, weight: 'regular' } as const;
+  return (
+    <View style={layout.fill}>
+      {hasMoreLine && (
+        <GaugeText
+          {...line}
+          colour={palette.muted}
+        >{`${unlisted} more`}</GaugeText>
+      )}
+      {listed.map(helping => {
+        const isPreview = helping.placementId === previewId;
+        return (
+          <GaugeText
+            key={helping.placementId}
+            {...line}
+            colour={isPreview ? palette.muted : palette.ink}
+          >
+            {`${isPreview ? '+ ' : ''}${helpingLabel(helping)}`}
+          </GaugeText>
+        );
+      })}
+    </View>
+  );
+}
