@@ -1,0 +1,136 @@
+import { useEffect, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedStyle,
+  useScrollOffset,
+} from 'react-native-reanimated';
+import type { Rail, RailCell } from '../../data/weekRail';
+import { layout, MARGIN } from '../../styles/layout';
+import { palette } from '../../styles/palette';
+import type { CalendarDate } from '../../utils/dates';
+import { AppText } from '../common/AppText';
+import { EaterBadge } from '../people/EaterBadge';
+import { DayCell } from './DayCell';
+import { DayHeading } from './DayHeading';
+import { RailLegend } from './RailLegend';
+import { NAMES_WIDTH, RAIL_GAP, railMetrics } from './railMetrics';
+
+const styles = StyleSheet.create({
+  headings: {
+    paddingLeft: NAMES_WIDTH,
+    paddingTop: 12,
+    paddingBottom: 6,
+    backgroundColor: palette.ground,
+  },
+  headingWindow: { flexDirection: 'row', overflow: 'hidden' },
+  body: { flexDirection: 'row' },
+  names: { width: NAMES_WIDTH, gap: RAIL_GAP },
+  name: { alignItems: 'center', gap: 4, paddingTop: 8, paddingHorizontal: 4 },
+  days: {
+    flexDirection: 'column',
+    gap: RAIL_GAP,
+    paddingRight: MARGIN,
+    paddingBottom: 8,
+  },
+  row: { flexDirection: 'row', gap: RAIL_GAP },
+});
+
+interface WeekRailProps {
+  rail: Rail;
+  today: CalendarDate;
+  onOpen: (cell: RailCell) => void;
+  /** Scrolls away above the rail. */
+  children: ReactNode;
+}
+
+/** Names stay put while the days scroll, and dates while the names do. */
+export function WeekRail({ rail, today, onOpen, children }: WeekRailProps) {
+  const { days, rows } = rail;
+  const { columnWidth, chipHeight, rowHeight } = railMetrics(
+    useWindowDimensions().fontScale,
+  );
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const scrolled = useScrollOffset(scroller);
+  const followScroll = useAnimatedStyle(() => ({
+    transform: [{ translateX: -scrolled.get() }],
+  }));
+
+  const firstDate = days[0]?.date;
+  const todayColumn = days.findIndex(day => day.date === today);
+  const openingX = Math.max(todayColumn, 0) * (columnWidth + RAIL_GAP);
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: openingX, animated: false });
+  }, [scroller, firstDate, openingX]);
+
+  return (
+    <ScrollView stickyHeaderIndices={[1]}>
+      <View>{children}</View>
+      <View style={styles.headings}>
+        <View style={styles.headingWindow}>
+          <Animated.View style={[styles.row, followScroll]}>
+            {days.map((day, column) => (
+              <DayHeading
+                key={column}
+                {...day}
+                isToday={day.date === today}
+                width={columnWidth}
+              />
+            ))}
+          </Animated.View>
+        </View>
+      </View>
+      <View style={styles.body}>
+        <View style={styles.names}>
+          {rows.map(row => (
+            <View
+              key={row.eater.id}
+              style={[styles.name, { height: rowHeight(row) }]}
+            >
+              <EaterBadge eater={row.eater} />
+              <AppText
+                variant="badge"
+                numberOfLines={2}
+                style={layout.centredText}
+              >
+                {row.eater.name}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <Animated.ScrollView
+          ref={scroller}
+          horizontal
+          testID="rail"
+          // On a phone, the first scrollTo can come before there is any content.
+          contentOffset={{ x: openingX, y: 0 }}
+          contentContainerStyle={styles.days}
+        >
+          {rows.map(row => (
+            <View
+              key={row.eater.id}
+              style={[styles.row, { height: rowHeight(row) }]}
+            >
+              {row.cells.map((cell, column) => (
+                <DayCell
+                  key={column}
+                  cell={cell}
+                  eaterName={row.eater.name}
+                  width={columnWidth}
+                  chipHeight={chipHeight}
+                  onOpen={onOpen}
+                />
+              ))}
+            </View>
+          ))}
+        </Animated.ScrollView>
+      </View>
+      <RailLegend rows={rows} />
+    </ScrollView>
+  );
+}

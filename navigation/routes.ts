@@ -1,0 +1,34 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BoxAddress } from '../data/plan';
+import type { Id } from '../models/records';
+import type { CalendarDate } from '../utils/dates';
+
+export type TabRoutes = Record<
+  'Week' | 'Larder' | 'Boxes' | 'Shopping' | 'People',
+  undefined
+>;
+
+/** An editor given an id that no record has yet creates that record. */
+export type StackRoutes = {
+  Tabs: undefined;
+  BoxLayout: BoxAddress;
+  DishPicker: BoxAddress;
+  PrepSheet: { dishId: Id; date?: CalendarDate };
+  DishEditor: { dishId: Id };
+  FormatEditor: { formatId: Id };
+  EaterEditor: { eaterId: Id };
+  ItemEditor: undefined;
+  Settings: undefined;
+};
+
+export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackProps<'Tabs'>
+>;

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { FormScreen } from '../components/forms/FormScreen';
+import { DishFields } from '../components/larder/DishFields';
+import {
+  countBoxesWithDish,
+  deleteDish,
+  saveDish,
+} from '../context/actions/dishActions';
+import { usePlanner } from '../context/PlannerContext';
+import { useRecipe } from '../context/useRecipe';
+import { dishDraft, dishSchema, dishValues } from '../models/forms/dishForm';
+import type { Dish } from '../models/records';
+import type { StackProps } from '../navigation/routes';
+import { findById } from '../utils/collections';
+import { askToConfirm } from '../utils/device/dialogs';
+import { countOf } from '../utils/text';
+
+export function DishEditor({ navigation, route }: StackProps<'DishEditor'>) {
+  const { dishId } = route.params;
+  const planner = usePlanner();
+  const [stored] = useState(() =>
+    findById(planner.store.getState().household.dishes, dishId),
+  );
+  const recipe = useRecipe(dishId, navigation.goBack);
+
+  async function confirmDelete({ name }: Dish) {
+    const boxes = await countBoxesWithDish(planner, dishId);
+    const inUse = countOf(boxes, 'box', 'boxes');
+    const confirmed = await askToConfirm({
+      title: `Delete ${name}?`,
+      message:
+        boxes > 0
+          ? `It is in ${inUse}, counting every week.`
+          : 'It is not in any box.',
+      action: boxes > 0 ? `Delete and remove from ${inUse}` : 'Delete',
+    });
+    return confirmed && deleteDish(planner, dishId);
+  }
+
+  if (!recipe) return null;
+  return (
+    <FormScreen
+      title={stored ? 'Edit dish' : 'New dish'}
+      initialValues={dishValues(stored, recipe)}
+      schema={dishSchema}
+      onSave={values => saveDish(planner, dishDraft(dishId, values))}
+      deletion={
+        stored && {
+          label: 'Delete dish',
+          onDelete: () => confirmDelete(stored),
+        }
+      }
+    >
+      <DishFields />
+    </FormScreen>
+  );
+}

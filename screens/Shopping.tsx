@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../components/common/Button';
+import { EmptyState } from '../components/common/EmptyState';
+import { Fab } from '../components/common/Fab';
+import { TabPage } from '../components/common/TabPage';
+import { ShoppingRow } from '../components/shopping/ShoppingRow';
+import { WeekCard } from '../components/week/WeekCard';
+import { rebuildShopping } from '../context/actions/shoppingActions';
+import { usePlanner, usePlannerState } from '../context/PlannerContext';
+import { shoppingLines, summariseShopping } from '../data/shoppingList';
+import type { TabProps } from '../navigation/routes';
+import { layout } from '../styles/layout';
+import { FAILED, showNotice, trySave } from '../utils/device/toasts';
+
+const styles = StyleSheet.create({
+  selector: { paddingBottom: 8 },
+});
+
+export function Shopping({ navigation }: TabProps<'Shopping'>) {
+  const planner = usePlanner();
+  const selectedWeek = usePlannerState(state => state.week);
+  const list = usePlannerState(state => state.shopping);
+  const isInView = useIsFocused();
+
+  useEffect(() => {
+    if (isInView) trySave(rebuildShopping(planner));
+  }, [planner, isInView, selectedWeek]);
+
+  async function rebuild() {
+    const outcome = await trySave(rebuildShopping(planner));
+    if (outcome !== FAILED) showNotice('The list matches your plan');
+  }
+
+  const lines = shoppingLines(list?.items ?? []);
+  return (
+    <TabPage title="Shopping">
+      <View style={styles.selector}>
+        {/* The heading changes with the rows, never ahead of them. */}
+        <WeekCard
+          week={list?.week ?? selectedWeek}
+          summary={
+            list?.isStale
+              ? 'Out of date: tap Rebuild'
+              : summariseShopping(lines)
+          }
+        >
+          <Button
+            tone="link"
+            icon="refresh-cw"
+            label="Rebuild"
+            onPress={rebuild}
+          />
+        </WeekCard>
+      </View>
+      {list?.isStale === false && lines.length === 0 ? (
+        <EmptyState
+          icon="shopping-cart"
+          title="Plan dishes for this week first"
+          message="Their ingredients are added up here. You can also add items of your own."
+          actionLabel="Go to Week"
+          onAction={() => navigation.navigate('Week')}
+        />
+      ) : (
+        <FlatList
+          testID="shopping-list"
+          data={lines}
+          keyExtractor={line => line.item.key}
+          renderItem={({ item: line }) => <ShoppingRow {...line} />}
+          windowSize={3}
+          contentContainerStyle={layout.list}
+        />
+      )}
+      <Fab
+        label="Add an item"
+        onPress={() => navigation.navigate('ItemEditor')}
+      />
+    </TabPage>
+  );
+}
