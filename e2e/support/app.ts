@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+import type { Seed } from '../../testing/records';
+import { databaseOf } from './database';
+import { fingerOn } from './finger';
+
+const escaped = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+const startingWith = (text: string) => new RegExp(`^${escaped(text)}`);
+
+/** The app as a user meets it: by the words on its controls. */
+export async function appOn(page: Page) {
+  const finger = await fingerOn(page);
+  const database = databaseOf(page);
+  const shown = (testId: string) =>
+    page.getByTestId(testId).filter({ visible: true });
+  const button = (name: string | RegExp) =>
+    page.getByRole('button', { name, exact: true });
+  const tab = (name: string) => page.getByRole('tab', { name });
+  const cell = (eater: string, day: string) =>
+    button(startingWith(`${eater}, ${day}`));
+  const chip = (name: string) =>
+    shown('tray-chip').and(button(startingWith(`${name},`)));
+  const compartment = (name: string) =>
+    shown('compartment').and(button(startingWith(`${name},`)));
+
+  async function launch() {
+    await page.goto('/');
+    await tab('Week').waitFor();
+  }
+
+  return {
+    page,
+    finger,
+    database,
+    launch,
+    shown,
+    button,
+    tab,
+    cell,
+    chip,
+    compartment,
+    toast: shown('toast'),
+    status: shown('status-line'),
+    banner: shown('over-banner'),
+    rowNames: shown('row-name'),
+    rows: shown('packing-row'),
+    dialog: page.getByRole('dialog'),
+    items: page.getByTestId('shopping-list').getByRole('checkbox'),
+    field: (name: string) => page.getByRole('textbox', { name, exact: true }),
+    heading: (name: string | RegExp) =>
+      page.getByRole('heading', { name, exact: true }),
+    listRow: (name: string) => button(startingWith(`${name},`)),
+    item: (name: string) => page.getByRole('checkbox', { name, exact: true }),
+    tap: (name: string | RegExp) => button(name).tap(),
+
+    async launchWith(...seeds: Seed[]) {
+      await launch();
+      await database.insert(seeds);
+      await launch();
+    },
+
+    async openBox(eater: string, day: string) {
+      await cell(eater, day).tap();
+      await shown('box').waitFor();
+    },
+
+    async dragDish(dish: string, to: string) {
+      await chip(dish).scrollIntoViewIfNeeded();
+      await finger.pickUp(chip(dish));
+      await finger.moveTo(compartment(to));
+      await finger.up();
+    },
+  };
+}
+
+export type App = Awaited<ReturnType<typeof appOn>>;

@@ -1,0 +1,136 @@
+import type { Page } from '@playwright/test';
+import type { Rows, TableName } from '../../models/tables';
+import { PARENTS_FIRST } from '../../storage/repository';
+import { selectSql, upsertSql } from '../../storage/statements';
+import { tablesOf, type Seed } from '../../testing/records';
+
+interface DatabaseTap {
+  /** Messages that the app has sent to the database's worker. */
+  calls: number;
+  /** Transactions that it has begun. */
+  writes: number;
+  /** Which statement of the next transaction to break, counting BEGIN as 0. */
+  failAt: number | null;
+  commitDelayMs: number;
+  query(sql: string, params: string[]): Promise<unknown[]>;
+}
+
+declare global {
+  interface Window {
+    databaseTap: DatabaseTap;
+  }
+}
+
+/**
+ * Runs in the page before the app does, and stands between the app and its
+ * SQLite worker. Nothing in the app knows that it is being tested.
+ */
+export function installDatabaseTap() {
+  const post = Worker.prototype.postMessage as (
+    this: Worker,
+    message: unknown,
+  ) => void;
+  let connection: { worker: Worker; nativeDatabaseId: number };
+  let nextId = 1e9;
+  let statement: number | null = null;
+
+  const send = (type: string, data: object) =>
+    new Promise<{ firstRowValues: unknown[] }>((resolve, reject) => {
+      const { worker, nativeDatabaseId } = connection;
+      const id = nextId++;
+      worker.addEventListener('message', function answer({ data: reply }) {
+        if (reply.id !== id) return;
+        worker.removeEventListener('message', answer);
+        if (reply.error) reject(new Error(reply.error));
+        else resolve(reply.result);
+      });
+      post.call(worker, { type, id, data: { nativeDatabaseId, ...data } });
+    });
+
+  const tap: DatabaseTap = {
+    calls: 0,
+    writes: 0,
+    failAt: null,
+    commitDelayMs: 0,
+    async query(source, params) {
+      const nativeStatementId = nextId++;
+      await send('prepare', { nativeStatementId, source });
+      const bindings = {
+        bindParams: { ...params },
+        bindBlobParams: {},
+        shouldPassAsArray: true,
+      };
+      const { firstRowValues } = await send('run', {
+        nativeStatementId,
+        ...bindings,
+      });
+      await send('finalize', { nativeStatementId });
+      return firstRowValues;
+    },
+  };
+  window.databaseTap = tap;
+
+  Worker.prototype.postMessage = function (message) {
+    const { type, data } = message;
+    const source = data?.source;
+    tap.calls += 1;
+    if (type === 'open')
+      connection = { worker: this, nativeDatabaseId: data.nativeDatabaseId };
+    if (source === 'BEGIN') {
+      tap.writes += 1;
+      statement = 0;
+    }
+    if (source && statement !== null && statement++ === tap.failAt) {
+      tap.failAt = null;
+      data.source = 'NOT SQL';
+    }
+    if (source === 'COMMIT' || source === 'ROLLBACK') statement = null;
+    if (source === 'COMMIT' && tap.commitDelayMs) {
+      setTimeout(() => post.call(this, message), tap.commitDelayMs);
+    } else {
+      post.call(this, message);
+    }
+  };
+}
+
+export function databaseOf(page: Page) {
+  const query = (sql: string, ...params: string[]) =>
+    page.evaluate(([text, values]) => window.databaseTap.query(text, values), [
+      sql,
+      params,
+    ] as const);
+
+  async function rows<Table extends TableName>(
+    table: Table,
+  ): Promise<Rows[Table][]> {
+    const [json] = await query(selectSql(table));
+    return JSON.parse(json as string);
+  }
+
+  return {
+    query,
+    rows,
+    async dump() {
+      const tables = [];
+      for (const table of PARENTS_FIRST) tables.push(await rows(table));
+      return tables;
+    },
+    async insert(seeds: Seed[]) {
+      const tables = tablesOf(seeds);
+      for (const table of PARENTS_FIRST)
+        await query(upsertSql(table), JSON.stringify(tables[table]));
+    },
+    calls: () => page.evaluate(() => window.databaseTap.calls),
+    writes: () => page.evaluate(() => window.databaseTap.writes),
+    failNextWrite: (statement = 1) =>
+      page.evaluate(
+        index => void (window.databaseTap.failAt = index),
+        statement,
+      ),
+    delayCommits: (ms: number) =>
+      page.evaluate(
+        delay => void (window.databaseTap.commitDelayMs = delay),
+        ms,
+      ),
+  };
+}

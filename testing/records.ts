@@ -1,0 +1,188 @@
+import type {
+  Compartment,
+  Dish,
+  Eater,
+  Ingredient,
+  Placement,
+  Shape,
+  Unit,
+} from '../models/records';
+import type { Change, TableName, Tables } from '../models/tables';
+import { toNameKey } from '../utils/text';
+
+/** Builders for test data. A record's name is its id, so tests read plainly. */
+
+export type Seed = Partial<Tables>;
+
+let clock = Date.parse('2026-01-01T00:00:00Z');
+const nextInstant = () => new Date((clock += 1000)).toISOString();
+
+type Cell = [
+  label: string | null,
+  capacityMl: number,
+  x: number,
+  y: number,
+  w: number,
+  h: number,
+];
+
+export function format(
+  name: string,
+  cells: Cell[],
+  shape: Shape = 'rectangle',
+): Seed {
+  return {
+    formats: [{ id: name, name, shape, createdAt: nextInstant() }],
+    compartments: cells.map(
+      (
+        [label, capacityMl, gridX, gridY, gridW, gridH],
+        index,
+      ): Compartment => ({
+        id: `${name}/${label ?? index + 1}`,
+        formatId: name,
+        label,
+        capacityMl,
+        gridX,
+        gridY,
+        gridW,
+        gridH,
+      }),
+    ),
+  };
+}
+
+export function schoolBox(shape?: Shape): Seed {
+  const cells: Cell[] = [
+    ['Main', 300, 0, 0, 4, 4],
+    ['Side', 200, 4, 0, 2, 2],
+    ['Veg', 100, 4, 2, 2, 2],
+  ];
+  return format('School box', cells, shape);
+}
+
+/** Twenty-four unlabelled cells, with ids `Tray/1` to `Tray/24`. */
+export function cellTray(capacityMl: number, shape?: Shape): Seed {
+  const cells = Array.from({ length: 24 }, (_, index): Cell => [
+    null,
+    capacityMl,
+    index % 6,
+    Math.floor(index / 6),
+    1,
+    1,
+  ]);
+  return format('Tray', cells, shape);
+}
+
+export function eater(
+  name: string,
+  formatId = 'School box',
+  more: Partial<Eater> = {},
+): Seed {
+  const defaults = {
+    portionScale: 1,
+    colour: '#6A3DE0',
+    createdAt: nextInstant(),
+  };
+  return { eaters: [{ id: name, name, formatId, ...defaults, ...more }] };
+}
+
+interface DishExtras extends Partial<Dish> {
+  needs?: [name: string, quantity: number, unit: Unit][];
+  steps?: string[];
+}
+
+export function dish(
+  name: string,
+  portionMl: number,
+  extras: DishExtras = {},
+): Seed {
+  const { needs = [], steps = [], id: dishId = name, ...more } = extras;
+  const createdAt = nextInstant();
+  return {
+    dishes: [
+      {
+        id: dishId,
+        name,
+        portionMl,
+        prepMinutes: 0,
+        keepsDays: 14,
+        holdsCold: true,
+        travelsWell: true,
+        roomTempHours: 4,
+        notes: null,
+        createdAt,
+        updatedAt: createdAt,
+        ...more,
+      },
+    ],
+    ingredients: needs.map(
+      ([needed, qtyPerPortion, unit], position): Ingredient => ({
+        id: `${dishId}/i${position}`,
+        dishId,
+        position,
+        name: needed,
+        nameKey: toNameKey(needed),
+        qtyPerPortion,
+        unit,
+      }),
+    ),
+    prepSteps: steps.map((text, position) => ({
+      id: `${dishId}/s${position}`,
+      dishId,
+      position,
+      text,
+    })),
+  };
+}
+
+export type Packed = [
+  dishId: string,
+  compartmentId: string | null,
+  portions?: number,
+];
+
+export const MAIN = 'School box/Main';
+export const SIDE = 'School box/Side';
+export const VEG = 'School box/Veg';
+
+export function box(eaterId: string, date: string, contents: Packed[]): Seed {
+  const planDayId = `${eaterId}/${date}`;
+  let packOrder = 0;
+  return {
+    planDays: [{ id: planDayId, eaterId, date }],
+    placements: contents.map(
+      ([dishId, compartmentId, portions = 1], index): Placement => ({
+        id: `${planDayId}/${index + 1}`,
+        planDayId,
+        dishId,
+        compartmentId,
+        packOrder: compartmentId === null ? null : ++packOrder,
+        dropOrder: index + 1,
+        portions,
+      }),
+    ),
+  };
+}
+
+export function tablesOf(seeds: Seed[]): Tables {
+  const all = <Table extends TableName>(table: Table) =>
+    seeds.flatMap(seed => (seed[table] ?? []) as unknown[]) as Tables[Table];
+  return {
+    settings: all('settings'),
+    formats: all('formats'),
+    compartments: all('compartments'),
+    dishes: all('dishes'),
+    prepSteps: all('prepSteps'),
+    ingredients: all('ingredients'),
+    eaters: all('eaters'),
+    planDays: all('planDays'),
+    placements: all('placements'),
+    shoppingItems: all('shoppingItems'),
+  };
+}
+
+export function putAll(seeds: Seed[]): Change {
+  return Object.fromEntries(
+    Object.entries(tablesOf(seeds)).map(([table, put]) => [table, { put }]),
+  );
+}
