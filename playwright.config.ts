@@ -1,7 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/support/chromium';
 
-const PORT = Number(process.env.WEB_PORT ?? 4173);
+export const PORT = Number(process.env.WEB_PORT ?? 4173);
+
+export const serve = (folder: string, port: number) => ({
+  command: `npx sirv ${folder} --dev --quiet --host 127.0.0.1 --port ${port}`,
+  port,
+});
 
 export default defineConfig({
   forbidOnly: !!process.env.CI,
@@ -23,15 +28,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
-    {
-      name: 'bench',
-      testDir: 'bench',
-      testMatch: '*.bench.ts',
-      timeout: 1_200_000,
-    },
   ],
-  webServer: {
-    command: `sirv dist --dev --quiet --host 127.0.0.1 --port ${PORT}`,
-    port: PORT,
-  },
+  webServer: serve('dist', PORT),
 });

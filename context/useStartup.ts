@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import {
-  openDeviceRepository,
+  openDeviceDatabase,
   openProblemOf,
   type OpenProblem,
 } from '../storage/deviceDatabase';
@@ -15,19 +15,18 @@ type Startup =
 
 async function start(): Promise<Startup> {
   try {
-    const [repository, savedWeek, lastTab] = await Promise.all([
-      openDeviceRepository(),
-      readPreference('selectedWeek'),
-      readPreference('lastTab'),
-    ]);
-    const planner = await openPlanner(
-      { repository, newId: randomUUID, now: () => new Date() },
-      savedWeek,
+    const savedWeek = readPreference('selectedWeek');
+    const lastTab = readPreference('lastTab');
+    const planner = await openDeviceDatabase(async repository =>
+      openPlanner(
+        { repository, newId: randomUUID, now: () => new Date() },
+        await savedWeek,
+      ),
     );
     planner.store.subscribe(({ week }, previous) => {
       if (week !== previous.week) writePreference('selectedWeek', week);
     });
-    return { status: 'ready', planner, lastTab };
+    return { status: 'ready', planner, lastTab: await lastTab };
   } catch (error) {
     console.warn('The database did not open', error);
     return { status: 'failed', problem: openProblemOf(error) };

@@ -29,6 +29,12 @@ function roomLabel(gauge: Gauge): string {
     : `${state} · ${leftMl} ml left`;
 }
 
+/** "Main 50%", but "Compartment 2: 50%", where two numbers would run together. */
+function named({ compartment }: Gauge, reading: string): string {
+  const separator = /\d$/.test(compartment.name) ? ': ' : ' ';
+  return `${compartment.name}${separator}${reading}`;
+}
+
 function readingOf(gauge: Gauge, withDishes: boolean): BoxStatus {
   const { compartment, fill, helpings } = gauge;
   const details = [
@@ -36,7 +42,7 @@ function readingOf(gauge: Gauge, withDishes: boolean): BoxStatus {
     joinParts(helpings.map(helpingLabel), ', '),
   ];
   return {
-    lead: `${compartment.name} ${fill.percent}%`,
+    lead: named(gauge, `${fill.percent}%`),
     rest: joinParts([roomLabel(gauge), ...(withDishes ? details : [])]),
   };
 }
@@ -56,7 +62,7 @@ export function statusWhileHolding(
   if (holds(target, helping.placementId)) return readingOf(target, false);
   const forecast = forecastFor(target, helping);
   return {
-    lead: `${target.compartment.name} ${target.fill.percent} → ${forecast.fill.percent}%`,
+    lead: named(target, `${target.fill.percent} → ${forecast.fill.percent}%`),
     rest: roomLabel(forecast),
   };
 }

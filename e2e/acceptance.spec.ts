@@ -37,17 +37,16 @@ test('1. Empty start', async ({ app }) => {
   await expect(
     app.page.getByText('Plan dishes for this week first'),
   ).toBeVisible();
-  expect((await app.database.dump()).flat()).toEqual([]);
+  expect(Object.values(await app.database.dump()).flat()).toEqual([]);
 });
 
 test('2. Create a format', async ({ app }) => {
   await app.launch();
   await addTwoTier(app);
-  await expect(app.listRow('Two-tier')).toContainText(
-    '2 compartments · 500 ml',
-  );
+  const rackRow = app.page.getByText('Two-tier2 compartments · 500 ml');
+  await expect(rackRow).toBeVisible();
   await app.launch();
-  await expect(app.listRow('Two-tier')).toContainText('2 compartments');
+  await expect(rackRow).toBeVisible();
 });
 
 async function dragTwoPortionsOfRice(app, scale) {

@@ -4,10 +4,13 @@ import { NewerDatabaseError, openSqliteRepository } from './sqliteRepository';
 
 export type OpenProblem = 'newerVersion' | 'otherTab' | 'unreadable';
 
-export async function openDeviceRepository(): Promise<Repository> {
+/** Opens the database for `load`, and keeps it open if that succeeds. */
+export async function openDeviceDatabase<Loaded>(
+  load: (repository: Repository) => Promise<Loaded>,
+): Promise<Loaded> {
   const database = await openDatabaseAsync('bento.db');
   try {
-    return await openSqliteRepository(database);
+    return await load(await openSqliteRepository(database));
   } catch (error) {
     // Releases the file, so that Retry starts afresh.
     await database.closeAsync();

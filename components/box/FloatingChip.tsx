@@ -22,8 +22,9 @@ const styles = StyleSheet.create({
     left: -WIDTH / 2,
     top: -HALF_HEIGHT,
     width: WIDTH,
+    alignItems: 'center',
   },
-  chip: { borderRadius: 12, backgroundColor: palette.card },
+  chip: { maxWidth: WIDTH, borderRadius: 12, backgroundColor: palette.card },
 });
 
 interface FloatingChipProps {

@@ -22,6 +22,12 @@ const styles = StyleSheet.create({
 });
 
 const HEIGHT = 46;
+/** Past this many characters, the fix folds onto two lines to make room. */
+const LONG_LEAD = 24;
+
+function keepUnitsWithNumbers(text: string): string {
+  return text.replace(/(\d) (ml|more)/g, '$1\u00a0$2');
+}
 
 interface StatusLineProps {
   gauges: Gauge[];
@@ -55,14 +61,17 @@ export function StatusLine({ gauges }: StatusLineProps) {
         style={layout.fill}
       >
         <AppText variant="label" colour={colour}>
-          {lead}
+          {keepUnitsWithNumbers(lead)}
         </AppText>
-        {rest && ` · ${rest}`}
+        {rest && ` · ${keepUnitsWithNumbers(rest)}`}
       </AppText>
       {fix && (
         <Tappable
           aria-label={`${fixLabel} of ${fix.name}`}
-          style={[layout.target, { maxWidth: 72 * fontScale }]}
+          style={[
+            layout.target,
+            lead.length > LONG_LEAD && { maxWidth: 72 * fontScale },
+          ]}
           onPress={() => setPortions(fix)}
         >
           <AppText variant="label" colour={colour} style={styles.fixLabel}>

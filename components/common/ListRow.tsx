@@ -4,7 +4,7 @@ import { layout } from '../../styles/layout';
 import { palette } from '../../styles/palette';
 import { joinParts } from '../../utils/text';
 import { AppText } from './AppText';
-import { Tappable } from './Tappable';
+import { CoverButton } from './CoverButton';
 
 const styles = StyleSheet.create({
   card: {
@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
     marginBottom: 8,
     paddingRight: 4,
   },
-  main: { flex: 1, gap: 12, padding: 12 },
+  main: { gap: 12, padding: 12 },
 });
 
 interface ListRowProps {
@@ -39,19 +39,21 @@ export function ListRow({
 }: ListRowProps) {
   return (
     <View style={styles.card}>
-      <Tappable
-        aria-label={joinParts([name, detail, badgeLabel], ', ')}
-        style={[layout.row, styles.main]}
-        onPress={onPress}
-      >
-        {badge}
-        <View style={layout.fill}>
-          <AppText variant="name">{name}</AppText>
-          <AppText variant="detail" colour={palette.muted}>
-            {detail}
-          </AppText>
+      <View style={layout.fill}>
+        <View aria-hidden style={[layout.row, styles.main]}>
+          {badge}
+          <View style={layout.fill}>
+            <AppText variant="name">{name}</AppText>
+            <AppText variant="detail" colour={palette.muted}>
+              {detail}
+            </AppText>
+          </View>
         </View>
-      </Tappable>
+        <CoverButton
+          label={joinParts([name, detail, badgeLabel], ', ')}
+          onPress={onPress}
+        />
+      </View>
       {children}
     </View>
   );

@@ -24,7 +24,7 @@ export function BoxOutline({ shape, scale = 1, children }: BoxOutlineProps) {
   const rim = Math.max(2.5 * scale, 1);
   const reach = Math.max(4 * scale, 2);
   const radius =
-    { rectangle: 14, tiered: 20, round: 34, oval: 0 }[shape] * scale;
+    { rectangle: 18, tiered: 22, round: 34, oval: 0 }[shape] * scale;
   const line = { borderWidth: rim * 0.6 };
   const trim = {
     rectangle: null,

@@ -80,7 +80,8 @@ export function DrawingGrid({
   const start = useRef({ column: 0, row: 0 });
 
   const pan = usePanGesture({
-    runOnJS: true,
+    // The sketch is React state, so these callbacks stay on the JS thread.
+    disableReanimated: true,
     minDistance: 8,
     maxPointers: 1,
     onBegin: event => {

@@ -9,8 +9,8 @@ import { layout } from '../../styles/layout';
 import { fillColours, palette } from '../../styles/palette';
 import { variants } from '../../styles/variants';
 import { joinParts } from '../../utils/text';
+import { CoverButton } from '../common/CoverButton';
 import { Icon, type IconName } from '../common/Icon';
-import { Tappable } from '../common/Tappable';
 import type { Size } from '../formats/gridGeometry';
 import { FillBar } from './FillBar';
 import { GaugeDishes } from './GaugeDishes';
@@ -75,8 +75,8 @@ export const CompartmentGauge = memo(function CompartmentGauge({
 
   const isNarrow = compartment.gridW === 1;
   const isWide = compartment.gridW > 2;
-  const from = shown === gauge ? '' : `${gauge.fill.percent} → `;
-  const reading = `${isNarrow ? '' : from}${fill.percent}%`;
+  const from = shown === gauge || isNarrow ? '' : `${gauge.fill.percent} → `;
+  const reading = `${from}${fill.percent}%`;
   const hasStateWord = !isNarrow && (isWide || reading.length <= 4);
   const readingRoom = metrics.innerWidth - (isWide ? 54 : 0);
   const hintText = hint && `→${isNarrow ? '' : ' '}${hint.percent}%`;
@@ -84,7 +84,7 @@ export const CompartmentGauge = memo(function CompartmentGauge({
     <Icon name={STATE_ICONS[fill.state]} size={metrics.title} colour={colour} />
   );
   const title = joinParts([
-    isNarrow || (hint && !isWide) ? compartment.shortName : compartment.name,
+    isWide ? compartment.name : compartment.shortName,
     isWide && `${compartment.capacityMl} ml`,
     !isNarrow &&
       metrics.dishLines === 0 &&
@@ -95,13 +95,9 @@ export const CompartmentGauge = memo(function CompartmentGauge({
     `would be ${forecast.fill.percent} percent, ${forecast.fill.state}`;
 
   return (
-    <Tappable
-      testID="compartment"
-      aria-label={joinParts([spokenGauge(gauge), spokenForecast], '; ')}
-      style={[styles.cell, metrics.frame]}
-      onPress={() => onPress(compartment.id)}
-    >
+    <View testID="compartment" style={[styles.cell, metrics.frame]}>
       <View
+        aria-hidden
         style={[
           variants(styles, 'face', fill.state, { empty, outlined: isOutlined }),
           { paddingHorizontal: metrics.padX, paddingVertical: metrics.padY },
@@ -114,7 +110,7 @@ export const CompartmentGauge = memo(function CompartmentGauge({
               colour={palette.muted}
               style={layout.fill}
             >
-              {isNarrow && from ? from : title}
+              {title}
             </GaugeText>
           )}
           {hint && hintText ? (
@@ -137,7 +133,7 @@ export const CompartmentGauge = memo(function CompartmentGauge({
           metrics={metrics}
         />
 
-        <View style={styles.line}>
+        <View style={[styles.line, { marginBottom: metrics.barGap }]}>
           <GaugeText
             testID="reading"
             weight="bold"
@@ -166,6 +162,10 @@ export const CompartmentGauge = memo(function CompartmentGauge({
           height={metrics.bar}
         />
       </View>
-    </Tappable>
+      <CoverButton
+        label={joinParts([spokenGauge(gauge), spokenForecast], '; ')}
+        onPress={() => onPress(compartment.id)}
+      />
+    </View>
   );
 }, isEqual);

@@ -29,7 +29,7 @@ export function GaugeDishes({
         <GaugeText
           {...line}
           colour={palette.muted}
-        >{`${unlisted} more`}</GaugeText>
+        >{`${unlisted} others`}</GaugeText>
       )}
       {listed.map(helping => {
         const isPreview = helping.placementId === previewId;

@@ -8,9 +8,33 @@ export const GAUGE_INSET = 2;
 export const GAUGE_BORDER = 2;
 
 const DENSITY = {
-  tight: { padX: 2, padY: 1, title: 10, dish: 11, reading: 13, bar: 5 },
-  regular: { padX: 5, padY: 4, title: 12, dish: 13, reading: 16, bar: 8 },
-  roomy: { padX: 8, padY: 7, title: 13, dish: 15, reading: 24, bar: 8 },
+  tight: {
+    padX: 2,
+    padY: 1,
+    title: 10,
+    dish: 11,
+    reading: 13,
+    bar: 5,
+    barGap: 1,
+  },
+  regular: {
+    padX: 5,
+    padY: 5,
+    title: 12,
+    dish: 13,
+    reading: 16,
+    bar: 8,
+    barGap: 3,
+  },
+  roomy: {
+    padX: 8,
+    padY: 8,
+    title: 13,
+    dish: 15,
+    reading: 24,
+    bar: 8,
+    barGap: 4,
+  },
 };
 
 export function lineHeightOf(fontSize: number): number {
@@ -30,7 +54,11 @@ export function gaugeMetrics(rect: GridRect, grid: Size) {
   const edge = GAUGE_INSET + GAUGE_BORDER;
   const dishesTop = edge + density.padY + lineHeightOf(density.title);
   const dishesBottom =
-    edge + density.padY + density.bar + lineHeightOf(density.reading);
+    edge +
+    density.padY +
+    density.bar +
+    density.barGap +
+    lineHeightOf(density.reading);
   const dishRoom = frame.height - dishesTop - dishesBottom;
   return {
     ...density,

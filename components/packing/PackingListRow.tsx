@@ -46,7 +46,7 @@ export const PackingListRow = memo(function PackingListRow({
       <RowFace
         row={row}
         nameProps={{
-          'aria-label': `${row.packOrder}, ${helping.name}, ${row.compartmentName}, ${row.ml} millilitres, prep sheet`,
+          'aria-label': `${row.packOrder}, ${helping.name}, ${row.compartmentName}, ${row.ml} ml, prep sheet`,
           accessibilityActions: actions.map(({ label }) => ({
             name: label,
             label,

@@ -49,8 +49,9 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps) {
   };
 
   const swipe = usePanGesture({
-    activeOffsetX: -16,
-    failOffsetY: [-10, 10],
+    // Before a browser would start a fling of its own, at 15 points.
+    activeOffsetX: -13,
+    failOffsetY: [-8, 8],
     onActivate: () => {
       'worklet';
       scheduleOnRN(claimPointer);

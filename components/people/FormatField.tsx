@@ -13,6 +13,7 @@ import { TickBox } from '../common/TickBox';
 import { useCreateAndReturn } from '../common/useCreateAndReturn';
 import { FormatThumbnail } from '../formats/FormatThumbnail';
 import { FieldError } from '../forms/FieldError';
+import { fieldStyles } from '../forms/fieldStyles';
 
 interface FormatFieldProps {
   onDescribeBox: (formatId: Id) => void;
@@ -27,7 +28,7 @@ export function FormatField({ onDescribeBox }: FormatFieldProps) {
     <Card title="Box">
       <FieldError error={error} />
       {formats.length > 0 && (
-        <View role="radiogroup" aria-label="Box">
+        <View role="radiogroup" aria-label="Box" style={fieldStyles.field}>
           {inOrderAdded(formats).map(({ id, name, shape }) => (
             <Tappable
               key={id}

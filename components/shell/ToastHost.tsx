@@ -19,6 +19,8 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: 12,
     backgroundColor: palette.ink,
+    // The library's wrapper would make it tappable again, in a browser.
+    pointerEvents: 'none',
   },
   failure: { backgroundColor: danger.text },
 });

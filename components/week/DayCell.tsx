@@ -53,7 +53,7 @@ function spokenCell(eaterName: string, cell: RailCell): string {
     [
       ...cell.chips.map(spokenChip),
       cell.isGap && 'gap',
-      cell.overPercent !== null && `overfull at ${cell.overPercent} percent`,
+      cell.overPercent !== null && `${cell.overPercent}% overfull`,
     ],
     ', ',
   );

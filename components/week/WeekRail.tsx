@@ -8,7 +8,8 @@ import {
 import Animated, {
   useAnimatedRef,
   useAnimatedStyle,
-  useScrollOffset,
+  useAnimatedScrollHandler,
+  useSharedValue,
 } from 'react-native-reanimated';
 import type { Rail, RailCell } from '../../data/weekRail';
 import { layout, MARGIN } from '../../styles/layout';
@@ -56,7 +57,10 @@ export function WeekRail({ rail, today, onOpen, children }: WeekRailProps) {
     useWindowDimensions().fontScale,
   );
   const scroller = useAnimatedRef<Animated.ScrollView>();
-  const scrolled = useScrollOffset(scroller);
+  const scrolled = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(event =>
+    scrolled.set(event.contentOffset.x),
+  );
   const followScroll = useAnimatedStyle(() => ({
     transform: [{ translateX: -scrolled.get() }],
   }));
@@ -95,7 +99,7 @@ export function WeekRail({ rail, today, onOpen, children }: WeekRailProps) {
               <EaterBadge eater={row.eater} />
               <AppText
                 variant="badge"
-                numberOfLines={2}
+                numberOfLines={1}
                 style={layout.centredText}
               >
                 {row.eater.name}
@@ -107,6 +111,7 @@ export function WeekRail({ rail, today, onOpen, children }: WeekRailProps) {
           ref={scroller}
           horizontal
           testID="rail"
+          onScroll={onScroll}
           // On a phone, the first scrollTo can come before there is any content.
           contentOffset={{ x: openingX, y: 0 }}
           contentContainerStyle={styles.days}

@@ -20,11 +20,12 @@ export async function appOn(page: Page) {
   const chip = (name: string) =>
     shown('tray-chip').and(button(startingWith(`${name},`)));
   const compartment = (name: string) =>
-    shown('compartment').and(button(startingWith(`${name},`)));
+    shown('compartment').filter({ has: button(startingWith(`${name},`)) });
 
   async function launch() {
     await page.goto('/');
     await tab('Week').waitFor();
+    await database.resetCounts();
   }
 
   return {

@@ -13,6 +13,8 @@ interface DatabaseTap {
   failAt: number | null;
   commitDelayMs: number;
   query(sql: string, params: string[]): Promise<unknown[]>;
+  /** For when the app has closed its own. */
+  execOnNewConnection(sql: string): Promise<void>;
 }
 
 declare global {
@@ -30,13 +32,14 @@ export function installDatabaseTap() {
     this: Worker,
     message: unknown,
   ) => void;
-  let connection: { worker: Worker; nativeDatabaseId: number };
+  let worker: Worker;
+  let opened: { nativeDatabaseId: number };
   let nextId = 1e9;
   let statement: number | null = null;
 
   const send = (type: string, data: object) =>
     new Promise<{ firstRowValues: unknown[] }>((resolve, reject) => {
-      const { worker, nativeDatabaseId } = connection;
+      const { nativeDatabaseId } = opened;
       const id = nextId++;
       worker.addEventListener('message', function answer({ data: reply }) {
         if (reply.id !== id) return;
@@ -67,6 +70,11 @@ export function installDatabaseTap() {
       await send('finalize', { nativeStatementId });
       return firstRowValues;
     },
+    async execOnNewConnection(sql) {
+      await send('open', opened);
+      await send('exec', { source: `PRAGMA locking_mode = EXCLUSIVE; ${sql}` });
+      await send('close', {});
+    },
   };
   window.databaseTap = tap;
 
@@ -74,8 +82,7 @@ export function installDatabaseTap() {
     const { type, data } = message;
     const source = data?.source;
     tap.calls += 1;
-    if (type === 'open')
-      connection = { worker: this, nativeDatabaseId: data.nativeDatabaseId };
+    if (type === 'open') [worker, opened] = [this, data];
     if (source === 'BEGIN') {
       tap.writes += 1;
       statement = 0;
@@ -110,9 +117,11 @@ export function databaseOf(page: Page) {
   return {
     query,
     rows,
+    execOnNewConnection: (sql: string) =>
+      page.evaluate(text => window.databaseTap.execOnNewConnection(text), sql),
     async dump() {
-      const tables = [];
-      for (const table of PARENTS_FIRST) tables.push(await rows(table));
+      const tables: Record<string, unknown[]> = {};
+      for (const table of PARENTS_FIRST) tables[table] = await rows(table);
       return tables;
     },
     async insert(seeds: Seed[]) {
@@ -120,6 +129,10 @@ export function databaseOf(page: Page) {
       for (const table of PARENTS_FIRST)
         await query(upsertSql(table), JSON.stringify(tables[table]));
     },
+    resetCounts: () =>
+      page.evaluate(
+        () => void Object.assign(window.databaseTap, { calls: 0, writes: 0 }),
+      ),
     calls: () => page.evaluate(() => window.databaseTap.calls),
     writes: () => page.evaluate(() => window.databaseTap.writes),
     failNextWrite: (statement = 1) =>

@@ -104,7 +104,7 @@ export async function expectReading(
 ) {
   const gauge = app.compartment(compartment);
   await expect(gauge.getByTestId('reading')).toHaveText(`${percent}%`);
-  await expect(gauge).toHaveAccessibleName(
+  await expect(gauge.getByRole('button')).toHaveAccessibleName(
     new RegExp(
       `^${compartment}, ${percent} percent, ${state}, \\d+ of \\d+ millilitres$`,
     ),

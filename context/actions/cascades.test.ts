@@ -1,0 +1,124 @@
+import { describe, expect, test } from '@jest/globals';
+import { namesUsingFormat } from '../../data/formats';
+import { eaterDraftOf, formatDraftOf } from '../../testing/drafts';
+import { dump, plannerWith, storedBox } from '../../testing/planner';
+import {
+  box,
+  dish,
+  eater,
+  format,
+  MAIN,
+  schoolBox,
+  SIDE,
+  VEG,
+} from '../../testing/records';
+import { countBoxesWithDish, deleteDish } from './dishActions';
+import {
+  countBoxesFor,
+  countDisplaced,
+  deleteEater,
+  saveEater,
+} from './eaterActions';
+import { countPlacementsIn, deleteFormat, saveFormat } from './formatActions';
+
+const DATES = ['2025-03-03', '2027-01-11', '2028-06-06'];
+
+const open = () =>
+  plannerWith([
+    schoolBox(),
+    format('Tin', [
+      ['veg', 100, 0, 0, 2, 2],
+      [null, 200, 4, 0, 2, 2],
+    ]),
+    eater('Mia'),
+    eater('Leo'),
+    dish('Rice', 150, { needs: [['rice', 80, 'g']], steps: ['Boil'] }),
+    dish('Egg', 80),
+    ...DATES.map(date =>
+      box('Mia', date, [
+        ['Rice', MAIN, 2],
+        ['Egg', SIDE],
+        ['Rice', VEG],
+      ]),
+    ),
+    box('Mia', '2027-01-12', []),
+    box('Leo', '2027-01-11', [['Egg', MAIN]]),
+  ]);
+
+async function expectMiasBoxes(planner, contents) {
+  for (const date of DATES)
+    expect(await storedBox(planner, 'Mia', date)).toEqual(contents);
+}
+
+describe('in weeks that are loaded and weeks that are not', () => {
+  test('deleting a dish renumbers the boxes that it leaves', async () => {
+    const planner = await open();
+    expect(await countBoxesWithDish(planner, 'Rice')).toBe(3);
+    await deleteDish(planner, 'Rice');
+    await expectMiasBoxes(planner, [`1 Egg ×1 in ${SIDE}`]);
+    expect(await dump(planner.repository)).toMatchObject({
+      ingredients: [],
+      prepSteps: [],
+    });
+  });
+
+  test('deleting a compartment drops its placements', async () => {
+    const planner = await open();
+    expect(await countPlacementsIn(planner, MAIN)).toBe(4);
+    await saveFormat(
+      planner,
+      formatDraftOf(planner, 'School box', all =>
+        all.filter(({ id }) => id !== MAIN),
+      ),
+    );
+    await expectMiasBoxes(planner, [
+      `1 Egg ×1 in ${SIDE}`,
+      `2 Rice ×1 in ${VEG}`,
+    ]);
+    expect(await storedBox(planner, 'Leo', '2027-01-11')).toEqual([]);
+  });
+
+  test('reshaping a compartment keeps its placements', async () => {
+    const planner = await open();
+    const { placements } = await dump(planner.repository);
+    const reshape = all =>
+      all.map(one => ({ ...one, label: null, gridH: 1, capacityMl: 50 }));
+    await saveFormat(planner, formatDraftOf(planner, 'School box', reshape));
+    expect((await dump(planner.repository)).placements).toEqual(placements);
+  });
+
+  test("changing an eater's format remaps what matches and keeps the rest", async () => {
+    const planner = await open();
+    const draft = eaterDraftOf(planner, 'Mia', { formatId: 'Tin' });
+    expect(await countDisplaced(planner, draft)).toBe(3);
+    await saveEater(planner, draft);
+    await expectMiasBoxes(planner, [
+      '1 Egg ×1 in Tin/2',
+      '2 Rice ×1 in Tin/veg',
+      '- Rice ×2 in the tray',
+    ]);
+    expect(await storedBox(planner, 'Leo', '2027-01-11')).toEqual([
+      `1 Egg ×1 in ${MAIN}`,
+    ]);
+  });
+
+  test('deleting an eater removes their plan days', async () => {
+    const planner = await open();
+    expect(await countBoxesFor(planner, 'Mia')).toBe(3);
+    await deleteEater(planner, 'Mia');
+    expect(await dump(planner.repository)).toMatchObject({
+      planDays: [{ eaterId: 'Leo' }],
+      placements: [{ dishId: 'Egg' }],
+    });
+  });
+});
+
+test('only a format that no one uses can be deleted', async () => {
+  const planner = await open();
+  expect(
+    namesUsingFormat(planner.store.getState().household, 'School box'),
+  ).toEqual(['Mia', 'Leo']);
+  await expect(deleteFormat(planner, 'School box')).rejects.toThrow();
+  await deleteFormat(planner, 'Tin');
+  expect(planner.store.getState().household.compartments).toHaveLength(3);
+});

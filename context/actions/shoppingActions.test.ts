@@ -1,0 +1,132 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { growthNote, shoppingLines } from '../../data/shoppingList';
+import { DEFAULT_SETTINGS } from '../../models/records';
+import { eaterDraftOf } from '../../testing/drafts';
+import { plannerWith } from '../../testing/planner';
+import { box, dish, eater, MAIN, schoolBox } from '../../testing/records';
+import { joinParts } from '../../utils/text';
+import { addToNextFreeCompartment } from './boxActions';
+import { createBoxHistory } from './boxHistory';
+import { saveEater } from './eaterActions';
+import {
+  addManualItem,
+  deleteManualItem,
+  rebuildShopping,
+  toggleItem,
+} from './shoppingActions';
+import { saveSettings, stepWeek } from './weekActions';
+
+const monday = { eaterId: 'Mia', date: '2027-01-11' };
+
+let planner;
+beforeEach(async () => {
+  planner = await plannerWith([
+    schoolBox(),
+    eater('Mia'),
+    dish('Onigiri', 100, { needs: [['rice', 80, 'g']] }),
+    dish('Fried rice', 100, { needs: [['Rice', 0.5, 'kg']] }),
+    dish('Tofu', 100, { needs: [['tofu', 100, 'g']] }),
+    box('Mia', monday.date, [
+      ['Fried rice', MAIN],
+      ['Onigiri', null, 3],
+      ['Tofu', MAIN],
+    ]),
+    box('Mia', '2027-01-10', [['Tofu', MAIN, 2]]),
+  ]);
+});
+
+const lines = () => shoppingLines(planner.store.getState().shopping.items);
+const tick = name =>
+  toggleItem(planner, lines().find(({ item }) => item.name === name).item.id);
+const plan = dishId =>
+  addToNextFreeCompartment(planner, { ...monday, date: '2027-01-13' }, dishId);
+const removeTofu = () =>
+  createBoxHistory(planner, monday).edit({
+    kind: 'remove',
+    placementId: 'Mia/2027-01-11/3',
+  });
+const addFoil = (name = 'foil') =>
+  addManualItem(planner, { id: 'manual', name, totalQty: 1, unit: 'pcs' });
+
+async function list() {
+  await rebuildShopping(planner);
+  return lines().map(({ item }) =>
+    joinParts(
+      [
+        item.name,
+        `${item.totalQty} ${item.unit}`,
+        item.checked && '✓',
+        growthNote(item),
+      ],
+      ' ',
+    ),
+  );
+}
+
+test('rows take the oldest spelling, and count dishes that need a place', async () => {
+  expect(await list()).toEqual(['rice 740 g', 'tofu 100 g']);
+});
+
+test('a tick survives, and says how far the total has grown', async () => {
+  await list();
+  await tick('rice');
+  await plan('Onigiri');
+  expect(await list()).toContain('rice 820 g ✓ 80 g more since you ticked');
+  await plan('Fried rice');
+  expect(await list()).toContain('rice 1.4 kg ✓ 660 g more since you ticked');
+  await saveEater(planner, eaterDraftOf(planner, 'Mia', { portionScale: 0.5 }));
+  expect(await list()).toContain('rice 660 g ✓');
+});
+
+test('an ingredient that is no longer planned leaves; manual items stay', async () => {
+  await list();
+  await addFoil();
+  await removeTofu();
+  expect(await list()).toEqual(['foil 1 pcs', 'rice 740 g']);
+  expect(await planner.repository.find('shoppingItems')).toHaveLength(2);
+});
+
+test('a ticked ingredient comes back ticked', async () => {
+  await list();
+  await tick('tofu');
+  await removeTofu();
+  expect(await list()).toEqual(['rice 740 g']);
+  await plan('Tofu');
+  expect(await list()).toEqual(['rice 740 g', 'tofu 100 g ✓']);
+});
+
+test('a manual item is its own row, even with the name of another', async () => {
+  await list();
+  await addFoil('rice');
+  await toggleItem(planner, 'manual');
+  expect(await list()).toEqual(['rice 1 pcs ✓', 'rice 740 g', 'tofu 100 g']);
+  await deleteManualItem(planner, 'manual');
+  expect(await list()).toEqual(['rice 740 g', 'tofu 100 g']);
+});
+
+test('starting the week on Sunday keeps ticks and manual items', async () => {
+  await list();
+  await addFoil();
+  await tick('rice');
+  await saveSettings(planner, { ...DEFAULT_SETTINGS, weekStartsOn: 'sun' });
+  expect(await list()).toEqual(['foil 1 pcs', 'rice 740 g ✓', 'tofu 300 g']);
+  await stepWeek(planner, 1);
+  expect(await list()).toEqual([]);
+});
+
+test('a rebuild that changes nothing writes nothing', async () => {
+  await list();
+  const commit = jest.spyOn(planner.repository, 'commit');
+  await list();
+  expect(commit).not.toHaveBeenCalled();
+});
+
+test('a list that could not be rebuilt is marked out of date', async () => {
+  await list();
+  await plan('Onigiri');
+  planner.repository.rejectNextWrite();
+  await expect(list()).rejects.toThrow();
+  expect(planner.store.getState().shopping.isStale).toBe(true);
+  expect(await list()).toContain('rice 820 g');
+  expect(planner.store.getState().shopping.isStale).toBe(false);
+});

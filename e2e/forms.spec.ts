@@ -1,0 +1,168 @@
+import { AWKWARD_TEXT } from '../testing/everyTable';
+import { box, dish, eater, MAIN, schoolBox } from '../testing/records';
+import { expect, MONDAY, test } from './support/fixtures';
+import {
+  addPerson,
+  expectItems,
+  fillDish,
+  fillTwoTier,
+  gridCell,
+  save,
+} from './support/flows';
+
+async function newDish(app) {
+  await app.tab('Larder').tap();
+  await app.tap(/^(Add a dish you actually make|New dish)$/);
+}
+
+test('errors show beside their fields, and the first takes the focus', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await newDish(app);
+  await fillDish(app, { name: 'Rice', ml: '1,000', needs: [['rice', '']] });
+  await app.tap('Save');
+  await expect(page.getByRole('alert')).toHaveText([
+    '1,000 could be thousands or decimals. Type 1000 or 1',
+    'Type a number',
+  ]);
+  await expect(app.field('Portion volume (ml)')).toBeFocused();
+
+  await app.field('Portion volume (ml)').fill('150 ml');
+  await app.field('Quantity of ingredient 1').fill('1½');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await save(app);
+  expect(await app.database.rows('ingredients')).toMatchObject([
+    { qtyPerPortion: 1.5 },
+  ]);
+});
+
+test('going back from five typed ingredients asks first', async ({ app }) => {
+  await app.launch();
+  await newDish(app);
+  await fillDish(app, {
+    name: '',
+    ml: '',
+    needs: [...'abcde'].map(name => [name, '1']),
+  });
+  await app.tap('Back');
+  await app.tap('Keep editing');
+  await expect(app.field('Ingredient 5')).toHaveValue('e');
+  await expect(app.button('Save')).toBeInViewport();
+  await app.tap('Back');
+  await app.tap('Discard');
+  await expect(app.heading('Larder')).toBeVisible();
+  expect(await app.database.writes()).toBe(0);
+});
+
+test('a double tap on Save saves once', async ({ app }) => {
+  await app.launch();
+  await app.tab('Shopping').tap();
+  await app.tap('Add an item');
+  await app.field('Name').fill('foil');
+  await app.database.delayCommits(300);
+  await app.button('Save').dblclick();
+  await expectItems(app, ['foil 1 pcs']);
+  expect(await app.database.writes()).toBe(1);
+});
+
+test('a dish stops at 50 ingredients, and says so', async ({ app, page }) => {
+  const needs = Array.from({ length: 49 }, (_, index) => [
+    `item ${index}`,
+    1,
+    'g',
+  ]);
+  await app.launchWith(dish('Feast', 100, { needs }));
+  await app.tab('Larder').tap();
+  await app.listRow('Feast').tap();
+  await app.tap('Add ingredient');
+  await expect(
+    page.getByText('A dish can have at most 50 ingredients'),
+  ).toBeVisible();
+  await app.field('Ingredient 50').fill('salt');
+  await app.field('Quantity of ingredient 50').fill('10000');
+  await save(app);
+  expect(await app.database.rows('ingredients')).toHaveLength(50);
+});
+
+test('compartments cannot overlap or leave the grid, and can be redrawn', async ({
+  app,
+  page,
+}) => {
+  await app.launchWith(
+    schoolBox(),
+    eater('Mia'),
+    dish('Rice', 150),
+    box('Mia', MONDAY, [['Rice', MAIN]]),
+  );
+  await app.tab('Boxes').tap();
+  await app.listRow('School box').tap();
+  await app.tap('Move or resize Main');
+  await gridCell(app, 3, 1).tap();
+  await gridCell(app, 5, 1).tap();
+  await expect(page.getByRole('alert')).toHaveText(
+    'Compartments cannot overlap',
+  );
+
+  await app.finger.drag(gridCell(app, 2, 2), -90, -200);
+  await expect(page.getByRole('alert')).toBeHidden();
+  await save(app);
+  expect(await app.database.rows('compartments')).toContainEqual(
+    expect.objectContaining({
+      id: MAIN,
+      gridX: 0,
+      gridY: 0,
+      gridW: 2,
+      gridH: 2,
+    }),
+  );
+  expect(await app.database.rows('placements')).toMatchObject([
+    { compartmentId: MAIN },
+  ]);
+});
+
+test('awkward text stays text in every field and in search', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.tab('Boxes').tap();
+  await app.tap('Describe a box you own');
+  await fillTwoTier(app, AWKWARD_TEXT);
+  await app.field('Label of compartment 1').fill(AWKWARD_TEXT);
+  await save(app);
+  await addPerson(app, AWKWARD_TEXT, AWKWARD_TEXT);
+  await newDish(app);
+  await fillDish(app, {
+    name: AWKWARD_TEXT,
+    ml: '150',
+    needs: [[AWKWARD_TEXT, '2']],
+  });
+  await app.tap('Add step');
+  await app.field('Step 1').fill(AWKWARD_TEXT);
+  await app.field('Notes').fill(AWKWARD_TEXT);
+  await save(app);
+
+  await app.launch();
+  for (const query of ['%_', `"'`, '<b>', '🍙', '弁当', 'مرحبا']) {
+    await app.field('Search your larder').fill(query);
+    await expect(app.listRow(AWKWARD_TEXT)).toBeVisible();
+  }
+  await app.tap(`Prep sheet for ${AWKWARD_TEXT}`);
+  await expect(
+    page.getByText(AWKWARD_TEXT, { exact: true }).filter({ visible: true }),
+  ).toHaveCount(4);
+  await app.tap('Back');
+
+  await app.tab('Week').tap();
+  await app.tap('Next week');
+  await app.button(/, Monday 18/).tap();
+  await app.listRow(AWKWARD_TEXT).tap();
+  await expect(app.toast).toHaveText(
+    `${AWKWARD_TEXT} is in ${AWKWARD_TEXT} · 50% · ok`,
+  );
+  await app.tab('Shopping').tap();
+  await expectItems(app, [`${AWKWARD_TEXT} 2 g`]);
+  await expect(page.locator('b')).toHaveCount(0);
+});

@@ -1,0 +1,161 @@
+import * as fc from 'fast-check';
+import { everyTable } from '../testing/everyTable';
+import { faultsIn } from '../testing/invariants';
+import { box, dish, eater, MAIN, schoolBox } from '../testing/records';
+import { appOn } from './support/app';
+import { expect, MONDAY, test } from './support/fixtures';
+
+const EDITS = {
+  dish: ['Larder', /^Rice,/, 'Ingredient 1', 'brown rice'],
+  box: ['Boxes', /^School box,/, 'Capacity (ml) of compartment 1', '450'],
+  person: ['People', /^Mia, School/, 'Name', 'Maya'],
+  item: ['Shopping', 'Add an item', 'Name', 'jam'],
+  settings: ['Week', 'Settings', 'Busy threshold (minutes)', '90'],
+};
+
+for (const [form, [tab, opener, field, value]] of Object.entries(EDITS)) {
+  test(`the ${form} form survives a failure at each statement`, async ({
+    app,
+  }) => {
+    await app.launchWith(...everyTable);
+    await app.tab(tab).tap();
+    await app.tap(opener);
+    await app.field(field).fill(value);
+    const before = await app.database.dump();
+
+    // Each round fails one statement later, until there are none left to fail.
+    let statement = 0;
+    for (; ; statement += 1) {
+      await app.database.failNextWrite(statement);
+      const failed = app.page.waitForEvent('console', message =>
+        message.text().startsWith("Couldn't save"),
+      );
+      await app.tap('Save');
+      const saved = app
+        .heading(tab)
+        .waitFor()
+        .then(() => 'saved');
+      if ((await Promise.any([failed, saved])) === 'saved') break;
+      await expect(app.toast).toHaveText("Couldn't save, try again");
+      await expect(app.field(field)).toHaveValue(value);
+      expect(await app.database.dump()).toEqual(before);
+    }
+    expect(statement).toBeGreaterThanOrEqual(3);
+    expect(JSON.stringify(await app.database.dump())).toContain(value);
+  });
+}
+
+test('closing the page mid-burst loses nothing that was shown', async ({
+  app,
+  context,
+}) => {
+  test.setTimeout(300_000);
+  const closeTimes = fc.sample(fc.noBias(fc.integer({ min: 20, max: 400 })), {
+    seed: 7,
+    numRuns: 20,
+  });
+  const names = closeTimes.map((_, round) => `Eater ${round}`);
+  await app.launchWith(
+    schoolBox(),
+    dish('Peas', 5),
+    ...names.flatMap(name => [
+      eater(name),
+      box(name, MONDAY, [['Peas', MAIN]]),
+    ]),
+  );
+  await app.page.close();
+
+  const shown = new Map();
+  async function reopen() {
+    const reopened = await appOn(await context.newPage());
+    await reopened.launch();
+    const tables = await reopened.database.dump();
+    expect(await reopened.database.query('PRAGMA integrity_check')).toEqual([
+      'ok',
+    ]);
+    expect(faultsIn(tables)).toEqual([]);
+    for (const [name, count] of shown) {
+      const stored = tables.placements.filter(
+        row => row.planDayId === `${name}/${MONDAY}`,
+      );
+      expect(stored.length).toBeGreaterThanOrEqual(count);
+    }
+    return reopened;
+  }
+
+  for (const [round, name] of names.entries()) {
+    const { page, openBox } = await reopen();
+    await openBox(name, 'Monday');
+    page.on('console', message => shown.set(name, Number(message.text())));
+    await page.evaluate(() => {
+      const all = testId =>
+        document.querySelectorAll(`[data-testid=${testId}]`);
+      // Adds a dish and steps the first, as fast as the screen allows.
+      setInterval(async () => {
+        console.log(all('packing-row').length);
+        document.querySelector('[aria-label="More Peas"]').click();
+        all('tray-chip')[0].click();
+        await null;
+        all('compartment')[1].querySelector('button').click();
+      }, 4);
+    });
+    await page.waitForTimeout(closeTimes[round]);
+    await page.close();
+  }
+  await reopen();
+  expect([...shown.values()].filter(count => count > 1).length).toBeGreaterThan(
+    5,
+  );
+});
+
+test('a second tab says so, and Retry works once the first has closed', async ({
+  app,
+  context,
+}) => {
+  await app.launchWith(...everyTable);
+  const second = await appOn(await context.newPage());
+  await second.page.goto('/');
+  await expect(
+    second.page.getByText('The app is open in another tab'),
+  ).toBeVisible();
+  await app.page.close();
+  await expect(async () => {
+    await second.tap('Retry');
+    await expect(second.cell('Mia', 'Monday')).toContainText('Rice', {
+      timeout: 2000,
+    });
+  }).toPass();
+});
+
+for (const [kind, damage, repair, words] of [
+  [
+    'newer',
+    'PRAGMA user_version = 99',
+    'PRAGMA user_version = 1',
+    'Your plans are from a newer version',
+  ],
+  [
+    'damaged',
+    'ALTER TABLE eaters RENAME TO lost',
+    'ALTER TABLE lost RENAME TO eaters',
+    "Couldn't open your plans",
+  ],
+]) {
+  test(`a ${kind} database gets a clear screen, and is never wiped`, async ({
+    app,
+    page,
+  }) => {
+    await app.launchWith(...everyTable);
+    const before = await app.database.dump();
+    await app.database.query(damage);
+    await page.reload();
+    await expect(page.getByText(words)).toBeVisible();
+    await app.tap('Retry');
+    await expect(page.getByText(words)).toBeVisible();
+
+    await app.database.execOnNewConnection(repair);
+    await app.tap('Retry');
+    await expect(app.cell('Mia', 'Monday')).toContainText('Rice');
+    expect(await app.database.dump()).toEqual(before);
+  });
+}

@@ -1,0 +1,169 @@
+import { describe, expect, test } from '@jest/globals';
+import { setIn, validateYupSchema, yupToFormErrors, getIn } from 'formik';
+import { dishDraft, dishSchema, dishValues } from './dishForm';
+import { eaterDraft, eaterSchema } from './eaterForm';
+import { formatSchema } from './formatForm';
+import { itemDraft, itemSchema } from './itemForm';
+import { settingsSchema } from './settingsForm';
+
+const cell = {
+  id: 'c',
+  label: '',
+  capacityMl: '300',
+  gridX: 0,
+  gridY: 0,
+  gridW: 2,
+  gridH: 2,
+};
+const rice = { id: 'i', name: 'rice', quantity: '80', unit: 'g' };
+const newDish = dishValues(undefined, { ingredients: [], prepSteps: [] });
+
+const FORMS = {
+  dish: [
+    dishSchema,
+    {
+      ...newDish,
+      name: 'Rice',
+      portionMl: '150',
+      ingredients: [rice, { ...rice, quantity: '1', unit: 'kg' }],
+      prepSteps: [{ id: 's', text: 'Boil' }],
+    },
+  ],
+  format: [formatSchema, { name: 'Box', shape: 'oval', compartments: [cell] }],
+  eater: [eaterSchema, { name: 'Mia', formatId: 'f', portionScale: '1' }],
+  item: [itemSchema, { name: 'Foil', quantity: '1', unit: 'kg' }],
+  settings: [settingsSchema, { busyMinutesThreshold: '60' }],
+};
+
+/** The message that the form would show beside this field. */
+function errorFor(form, path, value) {
+  const [schema, valid] = FORMS[form];
+  return validateYupSchema(setIn(valid, path, value), schema).then(
+    () => undefined,
+    error => getIn(yupToFormErrors(error), path),
+  );
+}
+
+test.each([
+  ['dish', 'portionMl', 5, 1000, 1],
+  ['dish', 'prepMinutes', 0, 600, 1],
+  ['dish', 'keepsDays', 0, 14, 1],
+  ['dish', 'roomTempHours', 0, 12, 1],
+  ['dish', 'ingredients[0].quantity', 0.001, 10000, 0.001],
+  ['dish', 'ingredients[1].quantity', 0.001, 10, 0.001],
+  ['format', 'compartments[0].capacityMl', 10, 2000, 1],
+  ['eater', 'portionScale', 0.25, 3, 0.01],
+  ['item', 'quantity', 0.001, 10000, 0.001],
+  ['settings', 'busyMinutesThreshold', 1, 600, 1],
+])(
+  '%s %s takes %d to %d and no further',
+  async (form, path, min, max, step) => {
+    const typed = value => String(Number(value.toFixed(3)));
+    expect(await errorFor(form, path, typed(min))).toBeUndefined();
+    expect(await errorFor(form, path, typed(max))).toBeUndefined();
+    expect(await errorFor(form, path, typed(max + step))).toContain(
+      `Use ${min} to ${max}`,
+    );
+    expect(await errorFor(form, path, typed(min - step))).toMatch(
+      /^Use |negative/,
+    );
+    expect(await errorFor(form, path, '')).toBe('Type a number');
+  },
+);
+
+test.each([
+  ['dish', 'name', 60],
+  ['dish', 'notes', 2000],
+  ['dish', 'ingredients[0].name', 60],
+  ['dish', 'prepSteps[0].text', 500],
+  ['format', 'name', 40],
+  ['format', 'compartments[0].label', 20],
+  ['eater', 'name', 30],
+  ['item', 'name', 60],
+])('%s %s takes %d characters and no more', async (form, path, length) => {
+  expect(
+    await errorFor(form, path, ` ${'🍙'.repeat(length)} `),
+  ).toBeUndefined();
+  expect(await errorFor(form, path, 'x'.repeat(length + 1))).toContain(
+    `at most ${length} characters`,
+  );
+});
+
+test.each([
+  ['dish', 'name', '  ', 'Type a name'],
+  ['dish', 'ingredients[0].name', '', 'Type a name'],
+  ['dish', 'portionMl', '150.5', 'Use a whole number'],
+  [
+    'dish',
+    'ingredients[0].quantity',
+    '1 kg',
+    'Type just one number, like 2, 1.5 or 1/2',
+  ],
+  ['eater', 'portionScale', '1/3', 'Use at most 2 decimals'],
+  ['eater', 'formatId', '', 'Choose a box'],
+  ['format', 'compartments', [], 'Draw at least one compartment'],
+  [
+    'format',
+    'compartments',
+    [cell, { ...cell, gridX: 1, gridY: 1 }],
+    'Compartments cannot overlap',
+  ],
+  ['format', 'compartments', [cell, { ...cell, gridX: 2 }], undefined],
+  [
+    'format',
+    'compartments',
+    [{ ...cell, gridX: 5 }],
+    'Compartments must stay on the grid',
+  ],
+])('%s %s of %j says "%s"', async (form, path, value, message) => {
+  expect(await errorFor(form, path, value)).toBe(message);
+});
+
+describe('drafts', () => {
+  test.each([
+    ['1,5', 1.5],
+    ['1/4', 0.25],
+  ])('every quantity and scale reads "%s" as %d', (text, value) => {
+    const ingredients = [{ ...rice, quantity: text }];
+    expect(
+      dishDraft('d', { ...FORMS.dish[1], ingredients }).ingredients[0]
+        .qtyPerPortion,
+    ).toBe(value);
+    expect(
+      eaterDraft('e', { ...FORMS.eater[1], portionScale: text }).portionScale,
+    ).toBe(value);
+    expect(itemDraft('m', { ...FORMS.item[1], quantity: text }).totalQty).toBe(
+      value,
+    );
+  });
+
+  test("a field's own unit may be typed, and blank rows are ignored", async () => {
+    const values = {
+      ...newDish,
+      name: ' Rice ',
+      portionMl: '150ml',
+      prepMinutes: '20 min',
+      ingredients: [
+        { ...rice, name: ' ', quantity: '' },
+        { ...rice, quantity: '80 g' },
+      ],
+      prepSteps: [
+        { id: 'a', text: '\n' },
+        { id: 'b', text: 'Boil' },
+      ],
+    };
+    await validateYupSchema(values, dishSchema);
+    expect(dishDraft('d', values)).toMatchObject({
+      name: 'Rice',
+      portionMl: 150,
+      prepMinutes: 20,
+      keepsDays: 2,
+      roomTempHours: 4,
+      holdsCold: true,
+      travelsWell: true,
+      notes: null,
+      ingredients: [{ position: 0, qtyPerPortion: 80 }],
+      prepSteps: [{ position: 0, text: 'Boil' }],
+    });
+  });
+});

@@ -1,0 +1,37 @@
+import { openPlanner } from '../context/planner';
+import { placementsAt } from '../data/plan';
+import { createMemoryRepository } from '../storage/memoryRepository';
+import { PARENTS_FIRST, type Repository } from '../storage/repository';
+import { sortBy } from '../utils/collections';
+import { putAll, type Seed } from './records';
+
+/** A planner on Monday 2027-01-11, with ids that count up. */
+export async function plannerWith(
+  seeds: Seed[],
+  repository: Repository = createMemoryRepository(),
+) {
+  await repository.commit(putAll(seeds));
+  let ids = 0;
+  return openPlanner({
+    repository,
+    newId: () => `id${String(++ids).padStart(5, '0')}`,
+    now: () => new Date(2027, 0, 11, 6, 30),
+  });
+}
+
+export const byId = rows => sortBy(rows, row => row.id);
+
+export async function dump(repository: Repository) {
+  const tables = {};
+  for (const table of PARENTS_FIRST)
+    tables[table] = byId(await repository.find(table));
+  return tables;
+}
+
+/** A stored box in brief, as in "1 Rice ×2 in School box/Main". */
+export async function storedBox({ repository }, eaterId: string, date: string) {
+  return placementsAt(await dump(repository), { eaterId, date }).map(
+    ({ packOrder, dishId, portions, compartmentId }) =>
+      `${packOrder ?? '-'} ${dishId} ×${portions} in ${compartmentId ?? 'the tray'}`,
+  );
+}
