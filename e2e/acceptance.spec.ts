@@ -120,7 +120,7 @@ test('6. Repeat and gap flags', async ({ app }) => {
   await pick(app, 'Mia', 'Tuesday', 'Rice');
   await expect(app.cell('Mia', 'Monday')).toHaveAccessibleName(/: Rice$/);
   await expect(app.cell('Mia', 'Tuesday')).toHaveAccessibleName(
-    /: Rice \(repeat\)$/,
+    /: Rice\. Rice: repeat$/,
   );
   await expect(app.cell('Mia', 'Monday').locator('[aria-hidden]')).toHaveCount(
     0,

@@ -71,7 +71,7 @@ test('names stay put and dates follow while the days scroll', async ({
 
 test('a keep warning shows on the chip and on the row', async ({ app }) => {
   await expect(app.cell('Leo', 'Friday')).toHaveAccessibleName(
-    /Rice \(Made Mon, keeps 2 days\)/,
+    /Rice: Made Mon, keeps 2 days/,
   );
   await app.openBox('Leo', 'Friday');
   await expect(app.rows).toContainText('Made Mon, keeps 2 days');
@@ -82,7 +82,7 @@ test('a double tap in the picker plans the dish once', async ({ app }) => {
   await app.database.delayCommits(300);
   await app.listRow('Rice').dblclick();
   await expect(app.cell('Mia', 'Tuesday')).toHaveAccessibleName(
-    /: Rice \(repeat\)$/,
+    /: Rice\. Rice: repeat$/,
   );
   expect(await app.database.writes()).toBe(1);
 });

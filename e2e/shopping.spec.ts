@@ -78,7 +78,9 @@ test('ticking or unticking row 30 of 40 moves nothing', async ({ app }) => {
   async function expectStillTap(checked) {
     await app.tab('Shopping').tap();
     await expect(async () => {
-      await app.shown('shopping-list').evaluate(list => list.scrollTo(0, 1600));
+      await app
+        .shown('shopping-list')
+        .evaluate(list => (list.scrollTop = 1600));
       await expect(row).toBeInViewport({ ratio: 1, timeout: 500 });
     }).toPass();
     const before = await places();

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
-import { Fab } from '../components/common/Fab';
 import { TabPage } from '../components/common/TabPage';
 import { ShoppingRow } from '../components/shopping/ShoppingRow';
 import { WeekCard } from '../components/week/WeekCard';
@@ -35,7 +34,17 @@ export function Shopping({ navigation }: TabProps<'Shopping'>) {
 
   const lines = shoppingLines(list?.items ?? []);
   return (
-    <TabPage title="Shopping">
+    <TabPage
+      title="Shopping"
+      action={
+        <Button
+          tone="link"
+          icon="plus"
+          label="Add an item"
+          onPress={() => navigation.navigate('ItemEditor')}
+        />
+      }
+    >
       <View style={styles.selector}>
         {/* The heading changes with the rows, never ahead of them. */}
         <WeekCard
@@ -72,10 +81,6 @@ export function Shopping({ navigation }: TabProps<'Shopping'>) {
           contentContainerStyle={layout.list}
         />
       )}
-      <Fab
-        label="Add an item"
-        onPress={() => navigation.navigate('ItemEditor')}
-      />
     </TabPage>
   );
 }

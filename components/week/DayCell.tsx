@@ -40,24 +40,26 @@ const styles = StyleSheet.create({
   overfull: { backgroundColor: danger.tint },
 });
 
-function spokenChip(chip: RailChip): string {
+function spokenFlags(chip: RailChip): string | false {
   const flags = joinParts(
     CHIP_FLAGS.map(flag => flag.wordsFor(chip)),
     ', ',
   );
-  return flags ? `${chip.name} (${flags})` : chip.name;
+  return flags !== '' && `${chip.name}: ${flags}`;
 }
 
+/** What the cell shows, word for word, and then what its icons mean. */
 function spokenCell(eaterName: string, cell: RailCell): string {
   const contents = joinParts(
     [
-      ...cell.chips.map(spokenChip),
+      ...cell.chips.map(chip => chip.name),
       cell.isGap && 'gap',
       cell.overPercent !== null && `${cell.overPercent}% overfull`,
     ],
     ', ',
   );
-  return `${eaterName}, ${formatDate(cell.date, 'spoken')}: ${contents || 'empty'}`;
+  const shown = `${eaterName}, ${formatDate(cell.date, 'spoken')}: ${contents || 'empty'}`;
+  return joinParts([shown, ...cell.chips.map(spokenFlags)], '. ');
 }
 
 interface DayCellProps {
