@@ -128,6 +128,8 @@ export function databaseOf(page: Page) {
       const tables = tablesOf(seeds);
       for (const table of PARENTS_FIRST)
         await query(upsertSql(table), JSON.stringify(tables[table]));
+      // Years of saves would not all be waiting in the log.
+      await query('PRAGMA wal_checkpoint(TRUNCATE)');
     },
     resetCounts: () =>
       page.evaluate(
