@@ -10,8 +10,8 @@ import {
   VEG,
 } from '../testing/records';
 import { applyBoxEdit } from './boxEdits';
-import { statusAtRest, statusWhileHolding } from './boxStatus';
-import { helpingOf, readGauges } from './gauges';
+import { statusAtRest, statusOver } from './boxStatus';
+import { findGauge, helpingOf, readGauges } from './gauges';
 
 const household = tablesOf([
   schoolBox(),
@@ -28,13 +28,8 @@ test('a hovered compartment says what it would read', () => {
     dishId: 'Karaage',
     portions: 1,
   });
-  const over = target =>
-    statusWhileHolding(
-      gaugesOf(packed([['Rice', MAIN]])),
-      karaage,
-      target,
-      'drag',
-    );
+  const gauges = gaugesOf(packed([['Rice', MAIN]]));
+  const over = target => statusOver(findGauge(gauges, target), karaage);
   expect(over(MAIN)).toEqual({
     lead: 'Main 50 → 88%',
     rest: 'snug · 36 ml left',

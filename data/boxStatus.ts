@@ -47,18 +47,17 @@ function readingOf(gauge: Gauge, withDishes: boolean): BoxStatus {
   };
 }
 
-/** While a dish is in hand, over `targetId` or over nothing. */
+/** While a dish is in hand, and over no compartment. */
 export function statusWhileHolding(
-  gauges: readonly Gauge[],
   helping: Helping,
-  targetId: Id | null,
   by: 'drag' | 'tap',
 ): BoxStatus {
-  const target = findGauge(gauges, targetId);
-  if (!target) {
-    const verb = by === 'tap' ? 'Tap' : 'Drop on';
-    return { lead: `${verb} a compartment`, rest: helping.name };
-  }
+  const verb = by === 'tap' ? 'Tap' : 'Drop on';
+  return { lead: `${verb} a compartment`, rest: helping.name };
+}
+
+/** While a dish in hand is over this compartment. */
+export function statusOver(target: Gauge, helping: Helping): BoxStatus {
   if (holds(target, helping.placementId)) return readingOf(target, false);
   const forecast = forecastFor(target, helping);
   return {

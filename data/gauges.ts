@@ -69,7 +69,7 @@ function withHelping(gauge: Gauge, helping: Helping): Gauge {
   return gaugeOf(gauge, [...gauge.helpings, helping]);
 }
 
-function withoutHelping(gauge: Gauge, { placementId }: Helping): Gauge {
+export function withoutHelping(gauge: Gauge, { placementId }: Helping): Gauge {
   return gaugeOf(
     gauge,
     gauge.helpings.filter(helping => helping.placementId !== placementId),
@@ -96,9 +96,9 @@ export function fewerPortionsThatFit(gauge: Gauge): Helping | undefined {
   return undefined;
 }
 
-/** What a gauge would read once this helping has left it, or arrived in it. */
+/** What a gauge would read once this helping is dropped on it. */
 export function forecastFor(gauge: Gauge, helping: Helping): Gauge {
   return holds(gauge, helping.placementId)
-    ? withoutHelping(gauge, helping)
+    ? gauge
     : withHelping(gauge, helping);
 }

@@ -1,4 +1,5 @@
 import { box, dish, eater, MAIN, schoolBox } from '../testing/records';
+import { REVEALED_PREVIEWS } from './support/app';
 import { centreOf } from './support/finger';
 import { expect, MONDAY, test } from './support/fixtures';
 import { expectReading, fillDish, save } from './support/flows';
@@ -39,8 +40,25 @@ for (const [name, percent, state, room] of [
     await expect(app.compartment('Veg')).toContainText('→');
 
     await app.finger.moveTo(app.compartment('Main'));
-    await expect(app.status).toHaveText(`Main 50 → ${percent}% · ${room}`);
-    await expect(app.compartment('Main')).toContainText(state);
+    await expect(app.previews.getByTestId('reading')).toHaveText(
+      `50 → ${percent}%`,
+    );
+    await expect(app.previews.getByText(state, { exact: true })).toBeVisible();
+    await expect(app.previews).toContainText(`Main 50 → ${percent}% · ${room}`);
+    const bar = app
+      .compartment('Main')
+      .getByTestId('segment')
+      .first()
+      .locator('..');
+    const { x, width } = await bar.boundingBox();
+    await expect
+      .poll(async () => {
+        const pale = await app.previews
+          .getByTestId('preview-segment')
+          .boundingBox();
+        return Math.round((100 * (pale.x + pale.width - x)) / width);
+      })
+      .toBe(Math.min(percent, 100));
     expect(await app.database.calls()).toBe(callsBefore);
 
     await app.finger.up();
@@ -57,20 +75,22 @@ test('a drop never flashes back to the old value, even on a slow disk', async ({
   await app.database.delayCommits(400);
   await app.finger.pickUp(app.chip('Karaage'));
   await app.finger.moveTo(app.compartment('Main'));
-  const reading = app.compartment('Main').getByTestId('reading');
-  await expect(reading).toHaveText('50 → 88%');
-  const seen = await reading.evaluateHandle(element => {
-    const texts = [];
-    const changes = { subtree: true, childList: true, characterData: true };
-    new MutationObserver(() => texts.push(element.textContent)).observe(
-      element,
-      changes,
-    );
-    return texts;
-  });
+  await expect(app.previews).toContainText('50 → 88%');
+  const seen = await app
+    .compartment('Main')
+    .evaluateHandle((main, previews) => {
+      const readings = new Set();
+      requestAnimationFrame(function look() {
+        const onTop = document.querySelector(previews) ?? main;
+        readings.add(onTop.querySelector('[data-testid=reading]').textContent);
+        requestAnimationFrame(look);
+      });
+      return readings;
+    }, REVEALED_PREVIEWS);
   await app.finger.up();
-  await expectReading(app, 'Main', 88, 'snug');
-  expect(await seen.jsonValue()).toEqual(['88%']);
+  await expect
+    .poll(() => seen.evaluate(readings => [...readings]))
+    .toEqual(['50 → 88%', '88%']);
 });
 
 test('a drop outside the box writes nothing', async ({ app }) => {
@@ -120,14 +140,17 @@ test('a move previews both gauges and keeps portions and order', async ({
   const edamame = app.compartment('Main').getByText('Edamame ×1.5');
   await app.finger.hold(edamame);
   await app.finger.moveBy(20, 40);
+  await expect(app.previews.getByTestId('reading')).toHaveText(['80%']);
   await app.finger.up();
   await expect(app.shown('floating-chip')).toBeHidden();
   expect(await app.database.writes()).toBe(0);
 
   await app.finger.hold(edamame);
   await app.finger.moveTo(app.compartment('Veg'));
-  await expect(app.compartment('Main')).toContainText('80 → 50%');
-  await expect(app.compartment('Veg')).toContainText('0 → 90%');
+  await expect(app.previews.getByTestId('reading')).toHaveText([
+    '0 → 90%',
+    '80 → 50%',
+  ]);
   await app.finger.up();
   await expectReading(app, 'Main', 50, 'ok');
   await expectReading(app, 'Veg', 90, 'snug');

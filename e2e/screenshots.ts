@@ -55,6 +55,6 @@ test("retake the README's screenshots", async ({ app, page }) => {
   await app.openBox('Mia', 'Monday');
   await app.finger.pickUp(app.chip('Karaage'));
   await app.finger.moveTo({ x: 175, y: 215 });
-  await expect(app.status).toContainText('50 → 88%');
+  await expect(app.previews).toContainText('50 → 88%');
   await shoot('box');
 });

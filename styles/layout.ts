@@ -5,10 +5,10 @@ export const MARGIN = 16;
 export const TOUCH_TARGET = 44;
 /** In a wide window the app is a centred column. */
 export const COLUMN_WIDTH = 520;
-export const SETTLE_MS = 180;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  placed: { position: 'absolute' },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
@@ -28,5 +28,7 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  /** Gives a view its own layer in a browser, so that moving it paints nothing. */
+  moving: { backfaceVisibility: 'hidden' },
   lifted: { boxShadow: `0 6px 16px ${palette.shadow}` },
 });

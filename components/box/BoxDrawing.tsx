@@ -10,38 +10,6 @@ import { useBoxControls, useHand } from './BoxContext';
 import type { DragTracker, OnLift } from './useDragTracker';
 import { useLiftPan } from './useLiftPan';
 
-interface GaugesProps {
-  gauges: Gauge[];
-  /** One for each gauge while a dish is in hand, worked out at pick-up. */
-  forecasts: Gauge[] | null;
-  sourceId: string | undefined;
-  grid: Size;
-}
-
-/** Apart from the drawing, so that a change of target renders only this. */
-function Gauges({ gauges, forecasts, sourceId, grid }: GaugesProps) {
-  const { pressCompartment } = useBoxControls();
-  const targetId = useHand(hand => hand.targetId);
-  const spotlightId = useHand(hand => hand.spotlight?.compartmentId);
-  const wouldChange = targetId !== null && targetId !== sourceId;
-
-  return gauges.map((gauge, index) => {
-    const { id } = gauge.compartment;
-    const isIdleSource = id === sourceId && !wouldChange;
-    return (
-      <CompartmentGauge
-        key={id}
-        gauge={gauge}
-        forecast={(!isIdleSource && forecasts?.[index]) || null}
-        isPreviewing={wouldChange && (id === targetId || id === sourceId)}
-        isOutlined={id === targetId || id === spotlightId}
-        grid={grid}
-        onPress={pressCompartment}
-      />
-    );
-  });
-}
-
 interface BoxDrawingProps {
   shape: Shape;
   gauges: Gauge[];
@@ -50,11 +18,14 @@ interface BoxDrawingProps {
 }
 
 export function BoxDrawing({ shape, gauges, grid, tracker }: BoxDrawingProps) {
-  const { lift } = useBoxControls();
+  const { lift, pressCompartment } = useBoxControls();
   const { gridRef } = tracker;
   const held = useHand(hand => hand.held);
-  const source =
-    held && gauges.find(gauge => holds(gauge, held.helping.placementId));
+  const spotlightId = useHand(hand => hand.spotlight?.compartmentId);
+  const hintFor = (gauge: Gauge) =>
+    held && !holds(gauge, held.helping.placementId)
+      ? forecastFor(gauge, held.helping).fill
+      : null;
 
   const liftDishAt: OnLift = (compartmentId, y) => {
     const gauge = findGauge(gauges, compartmentId);
@@ -80,14 +51,16 @@ export function BoxDrawing({ shape, gauges, grid, tracker }: BoxDrawingProps) {
           testID="box"
           style={grid}
         >
-          <Gauges
-            gauges={gauges}
-            forecasts={
-              held && gauges.map(gauge => forecastFor(gauge, held.helping))
-            }
-            sourceId={source?.compartment.id}
-            grid={grid}
-          />
+          {gauges.map(gauge => (
+            <CompartmentGauge
+              key={gauge.compartment.id}
+              gauge={gauge}
+              hint={hintFor(gauge)}
+              isOutlined={gauge.compartment.id === spotlightId}
+              grid={grid}
+              onPress={pressCompartment}
+            />
+          ))}
         </Animated.View>
       </GestureDetector>
     </BoxOutline>

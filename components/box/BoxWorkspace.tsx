@@ -2,20 +2,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { BoxView } from '../../data/boxView';
 import { GRID } from '../../models/limits';
 import type { Id } from '../../models/records';
-import { layout, MARGIN } from '../../styles/layout';
+import { layout } from '../../styles/layout';
 import { useContentWidth } from '../common/useContentWidth';
 import { OUTLINE_INSET } from '../formats/BoxOutline';
 import { PackingList } from '../packing/PackingList';
 import { Tray } from '../tray/Tray';
-import { BoxDrawing } from './BoxDrawing';
+import { BoxPanel } from './BoxPanel';
 import { FloatingChip } from './FloatingChip';
-import { StatusLine } from './StatusLine';
 import { useDragTracker } from './useDragTracker';
 
 const styles = StyleSheet.create({
   // The keyboard lifts the tray into the list's room, and then the status line's.
   aboveTray: { flex: 1, overflow: 'hidden' },
-  box: { paddingHorizontal: MARGIN, paddingTop: 4, gap: 10 },
 });
 
 const TALL_WINDOW = 740;
@@ -43,15 +41,12 @@ export function BoxWorkspace({
   const pageScrolls = fontScale > LARGE_TEXT;
 
   const box = (
-    <View style={styles.box}>
-      <BoxDrawing
-        shape={format.shape}
-        gauges={gauges}
-        grid={grid}
-        tracker={tracker}
-      />
-      <StatusLine gauges={gauges} />
-    </View>
+    <BoxPanel
+      shape={format.shape}
+      gauges={gauges}
+      grid={grid}
+      tracker={tracker}
+    />
   );
 
   return (

@@ -4,7 +4,8 @@ import Animated, {
   useReducedMotion,
 } from 'react-native-reanimated';
 import { scaledMl } from '../../data/fill';
-import { layout, MARGIN, SETTLE_MS } from '../../styles/layout';
+import { layout, MARGIN } from '../../styles/layout';
+import { SETTLE_MS } from '../../styles/motion';
 import { palette } from '../../styles/palette';
 import { clamp } from '../../utils/numbers';
 import { useContentWidth } from '../common/useContentWidth';
@@ -52,7 +53,7 @@ export function FloatingChip({ tracker, portionScale }: FloatingChipProps) {
       collapsable={false}
       style={styles.stage}
     >
-      <Animated.View style={[styles.anchor, position]}>
+      <Animated.View style={[styles.anchor, layout.moving, position]}>
         {chip && (
           <Animated.View
             testID="floating-chip"

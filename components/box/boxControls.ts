@@ -1,9 +1,10 @@
 import { Keyboard } from 'react-native';
+import { makeMutable } from 'react-native-reanimated';
 import type { Planner } from '../../context/planner';
 import type { Helping } from '../../data/gauges';
 import type { BoxAddress } from '../../data/plan';
 import type { Id } from '../../models/records';
-import { SETTLE_MS } from '../../styles/layout';
+import { SETTLE_MS } from '../../styles/motion';
 import { announce } from '../../utils/device/announce';
 import { haptic } from '../../utils/device/haptics';
 import { claimPointer } from '../../utils/device/pointerClaim';
@@ -16,6 +17,8 @@ export type Release = 'dropped' | 'inPlace' | 'cancelled';
 /** Everything a finger can do to one box. Drags and taps share these steps. */
 export function createBoxControls(planner: Planner, address: BoxAddress) {
   const hand = createHand();
+  // The compartment under the finger. Shared, as React need not hear of it.
+  const target = makeMutable<Id | null>(null);
   const { history, edit, undo } = createBoxCommands(planner, address);
 
   function hold(held: Held) {
@@ -26,6 +29,7 @@ export function createBoxControls(planner: Planner, address: BoxAddress) {
   }
 
   function select(helping: Helping, trayKey?: Id) {
+    target.set(null);
     hold({ helping, trayKey, by: 'tap' });
     announce(`Choose a compartment for ${helping.name}`);
   }
@@ -49,7 +53,8 @@ export function createBoxControls(planner: Planner, address: BoxAddress) {
     const { held, isDropped } = hand.getState();
     if (!held || isDropped) return;
     settleChip();
-    hand.setState({ targetId: compartmentId, isDropped: true });
+    target.set(compartmentId);
+    hand.setState({ isDropped: true });
     haptic('drop');
     const { placementId, dishId } = held.helping;
     await edit(held.helping, {
@@ -62,11 +67,6 @@ export function createBoxControls(planner: Planner, address: BoxAddress) {
     if (hand.getState().held === held) hand.setState(NOTHING_HELD);
   }
 
-  function isDragging() {
-    const { held, isDropped } = hand.getState();
-    return held?.by === 'drag' && !isDropped;
-  }
-
   /** A list edit outdates the spotlight, and may remove the dish in hand. */
   function resetHand() {
     putBack();
@@ -75,6 +75,7 @@ export function createBoxControls(planner: Planner, address: BoxAddress) {
 
   return {
     hand,
+    target,
     history,
     select,
     putBack,
@@ -85,15 +86,9 @@ export function createBoxControls(planner: Planner, address: BoxAddress) {
       hold({ helping, trayKey, by: 'drag' });
     },
 
-    hover(targetId: Id | null) {
-      if (!isDragging()) return;
-      if (targetId) haptic('cross');
-      hand.setState({ targetId });
-    },
-
-    release(how: Release) {
-      const { held, targetId } = hand.getState();
-      if (!held || !isDragging()) return;
+    release(how: Release, targetId: Id | null) {
+      const { held, isDropped } = hand.getState();
+      if (held?.by !== 'drag' || isDropped) return;
       if (how === 'dropped' && targetId) dropInto(targetId);
       else if (how === 'inPlace' && held.trayKey)
         select(held.helping, held.trayKey);

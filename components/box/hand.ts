@@ -13,7 +13,6 @@ export interface Held {
 export interface Hand {
   /** Stays set after a drop until its save settles, and so does the preview. */
   held: Held | null;
-  targetId: Id | null;
   isDropped: boolean;
   /** The chip under the finger. It outlives `held` while it settles. */
   chip: { helping: Helping; isSettling: boolean } | null;
@@ -21,7 +20,7 @@ export interface Hand {
   spotlight: { compartmentId: Id; by: 'tap' | 'step' } | null;
 }
 
-export const NOTHING_HELD = { held: null, targetId: null, isDropped: false };
+export const NOTHING_HELD = { held: null, isDropped: false };
 
 export function createHand() {
   return createStore<Hand>(() => ({

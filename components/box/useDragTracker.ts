@@ -3,7 +3,6 @@ import type {
   PanGestureDeactivateEvent,
 } from 'react-native-gesture-handler';
 import Animated, {
-  Easing,
   measure,
   useAnimatedRef,
   useReducedMotion,
@@ -14,7 +13,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { usePlannerState } from '../../context/PlannerContext';
 import { compartmentsOf } from '../../data/compartments';
 import type { Id } from '../../models/records';
-import { SETTLE_MS } from '../../styles/layout';
+import { SETTLE } from '../../styles/motion';
+import { haptic } from '../../utils/device/haptics';
 import { frameOf, type Size } from '../formats/gridGeometry';
 import { useBoxControls } from './BoxContext';
 import { zoneAt } from './dropZones';
@@ -28,21 +28,19 @@ interface Drag {
   start: { x: number; y: number };
   stage: { x: number; y: number };
   grid: { x: number; y: number };
-  targetId: Id | null;
   hasMoved: boolean;
 }
 
 /** The chip floats this far above the finger, where the thumb cannot hide it. */
 const CHIP_LIFT = 56;
 const STILL_WITHIN = 10;
-const SETTLE = { duration: SETTLE_MS, easing: Easing.out(Easing.quad) };
 
 /**
  * Follows a finger and finds its target, on the UI thread. React hears only
- * of the lift, each change of target and the release.
+ * of the lift and the release.
  */
 export function useDragTracker(formatId: Id, gridSize: Size) {
-  const { hover, release } = useBoxControls();
+  const { target, release } = useBoxControls();
   const compartments = usePlannerState(state => state.household.compartments);
   const zones = compartmentsOf(compartments, formatId).map(compartment => ({
     id: compartment.id,
@@ -63,18 +61,24 @@ export function useDragTracker(formatId: Id, gridSize: Size) {
     chipX.set(x - now.stage.x);
     chipY.set(y - now.stage.y - CHIP_LIFT);
 
+    if (
+      !now.hasMoved &&
+      Math.hypot(x - now.start.x, y - now.start.y) > STILL_WITHIN
+    ) {
+      drag.set({ ...now, hasMoved: true });
+    }
+
+    const lastId = target.get();
     const targetId = zoneAt(
       zones,
       gridSize,
       x - now.grid.x,
       y - now.grid.y,
-      now.targetId,
+      lastId,
     );
-    const hasMoved =
-      now.hasMoved ||
-      Math.hypot(x - now.start.x, y - now.start.y) > STILL_WITHIN;
-    drag.set({ ...now, targetId, hasMoved });
-    if (targetId !== now.targetId) scheduleOnRN(hover, targetId);
+    if (targetId === lastId) return;
+    target.set(targetId);
+    if (targetId) scheduleOnRN(haptic, 'cross');
   };
 
   const begin = (event: PanGestureActiveEvent, onLift: OnLift) => {
@@ -89,9 +93,9 @@ export function useDragTracker(formatId: Id, gridSize: Size) {
       start: { x, y },
       stage: { x: stage.pageX, y: stage.pageY },
       grid: { x: grid.pageX, y: grid.pageY },
-      targetId: null,
       hasMoved: false,
     });
+    target.set(null);
     const gridY = y - grid.pageY;
     scheduleOnRN(
       onLift,
@@ -107,12 +111,13 @@ export function useDragTracker(formatId: Id, gridSize: Size) {
     if (now?.gestureTag !== event.handlerTag) return;
     drag.set(null);
     const ended = now.hasMoved ? 'dropped' : 'inPlace';
-    scheduleOnRN(release, event.canceled ? 'cancelled' : ended);
+    const targetId = target.get();
+    scheduleOnRN(release, event.canceled ? 'cancelled' : ended, targetId);
     if (reducedMotion) return;
 
     let rest = now.start;
     for (const zone of zones) {
-      if (zone.id !== now.targetId || event.canceled) continue;
+      if (zone.id !== targetId || event.canceled) continue;
       rest = {
         x: now.grid.x + zone.left + zone.width / 2,
         y: now.grid.y + zone.top + zone.height / 2,

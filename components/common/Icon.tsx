@@ -1,5 +1,10 @@
 import Feather from '@expo/vector-icons/Feather';
+import { StyleSheet, Text } from 'react-native';
 import { palette } from '../../styles/palette';
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Feather.getFontFamily(), userSelect: 'none' },
+});
 
 export type IconName = keyof typeof Feather.glyphMap;
 
@@ -11,7 +16,18 @@ interface IconProps {
   colour?: string;
 }
 
-/** Decoration only: whatever holds it carries the spoken label. */
+/**
+ * Decoration only: whatever holds it carries the spoken label. It is a bare
+ * glyph, since the library's component looks for its font at every mount.
+ */
 export function Icon({ name, size = 20, colour = palette.muted }: IconProps) {
-  return <Feather aria-hidden name={name} size={size} color={colour} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: colour }]}
+    >
+      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </Text>
+  );
 }

@@ -9,13 +9,14 @@ import { GaugeText } from './GaugeText';
 
 interface GaugeDishesProps {
   helpings: Helping[];
-  previewId: Id | null;
+  /** The dish that is only a preview. */
+  arrivingId?: Id;
   metrics: GaugeMetrics;
 }
 
 export function GaugeDishes({
   helpings,
-  previewId,
+  arrivingId,
   metrics,
 }: GaugeDishesProps) {
   const { listed, unlisted, hasMoreLine } = listedHelpings(
@@ -32,14 +33,14 @@ export function GaugeDishes({
         >{`${unlisted} others`}</GaugeText>
       )}
       {listed.map(helping => {
-        const isPreview = helping.placementId === previewId;
+        const isArriving = helping.placementId === arrivingId;
         return (
           <GaugeText
             key={helping.placementId}
             {...line}
-            colour={isPreview ? palette.muted : palette.ink}
+            colour={isArriving ? palette.muted : palette.ink}
           >
-            {`${isPreview ? '+ ' : ''}${helpingLabel(helping)}`}
+            {`${isArriving ? '+ ' : ''}${helpingLabel(helping)}`}
           </GaugeText>
         );
       })}

@@ -84,7 +84,7 @@ export function LiftedRow({
     <Animated.View
       aria-hidden
       testID="lifted-row"
-      style={[styles.row, layout.lifted, follow]}
+      style={[styles.row, layout.lifted, layout.moving, follow]}
     >
       <RowFace
         row={row}

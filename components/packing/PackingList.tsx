@@ -5,6 +5,7 @@ import Animated, {
   useReducedMotion,
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { PackingRow } from '../../data/boxView';
 import type { Id } from '../../models/records';
 import { MARGIN } from '../../styles/layout';
@@ -37,7 +38,19 @@ export function PackingList({
 }: PackingListProps) {
   const [session] = useState(createReorderSession);
   const scroller = useAnimatedRef<Animated.ScrollView>();
-  const reorder = useStore(session.store);
+  // Not the slot, which changes during the drag and concerns only the rows.
+  const reorder = useStore(
+    session.store,
+    useShallow(
+      now =>
+        now && {
+          row: now.row,
+          lift: now.lift,
+          viewport: now.viewport,
+          isReleased: now.isReleased,
+        },
+    ),
+  );
   const isPreviewing =
     reorder !== null &&
     rows[reorder.lift.from]?.helping.placementId ===

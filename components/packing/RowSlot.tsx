@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { PackingRow } from '../../data/boxView';
-import { SETTLE_MS } from '../../styles/layout';
+import { SETTLE_MS } from '../../styles/motion';
 import { palette } from '../../styles/palette';
 import type { ReorderSession } from './reorderSession';
 import { shiftOf } from './reorderSlots';

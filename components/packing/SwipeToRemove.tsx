@@ -7,7 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { COLUMN_WIDTH, MARGIN, SETTLE_MS } from '../../styles/layout';
+import { COLUMN_WIDTH, MARGIN } from '../../styles/layout';
+import { SETTLE } from '../../styles/motion';
 import { danger, palette } from '../../styles/palette';
 import { claimPointer } from '../../utils/device/pointerClaim';
 import { Icon } from '../common/Icon';
@@ -29,7 +30,6 @@ const styles = StyleSheet.create({
 const REMOVE_PAST = 96;
 /** A flick counts as far as it would travel in this long. */
 const FLICK_SECONDS = 0.06;
-const SLIDE = { duration: SETTLE_MS };
 
 interface SwipeToRemoveProps {
   /** Resolves to false if the row must come back. */
@@ -45,7 +45,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps) {
   }));
 
   const remove = async () => {
-    if (!(await onRemove())) offset.set(withTiming(0, SLIDE));
+    if (!(await onRemove())) offset.set(withTiming(0, SETTLE));
   };
 
   const swipe = usePanGesture({
@@ -64,7 +64,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps) {
       'worklet';
       const reach = event.translationX + event.velocityX * FLICK_SECONDS;
       const removes = !event.canceled && reach < -REMOVE_PAST;
-      offset.set(withTiming(removes ? -COLUMN_WIDTH : 0, SLIDE));
+      offset.set(withTiming(removes ? -COLUMN_WIDTH : 0, SETTLE));
       if (removes) scheduleOnRN(remove);
     },
   });

@@ -6,6 +6,10 @@ import { fingerOn } from './finger';
 const escaped = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 const startingWith = (text: string) => new RegExp(`^${escaped(text)}`);
 
+/** Every preview is drawn at pick-up, but only these can be seen. */
+export const REVEALED_PREVIEWS =
+  '[data-testid=preview][style*="display: flex"]';
+
 /** The app as a user meets it: by the words on its controls. */
 export async function appOn(page: Page) {
   const finger = await fingerOn(page);
@@ -41,6 +45,7 @@ export async function appOn(page: Page) {
     compartment,
     toast: shown('toast'),
     status: shown('status-line'),
+    previews: page.locator(REVEALED_PREVIEWS),
     banner: shown('over-banner'),
     rowNames: shown('row-name'),
     rows: shown('packing-row'),

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { dropPreviews } from '../../data/dropPreviews';
+import type { Gauge } from '../../data/gauges';
+import type { Shape } from '../../models/records';
+import { MARGIN } from '../../styles/layout';
+import type { Size } from '../formats/gridGeometry';
+import { useHand } from './BoxContext';
+import { BoxDrawing } from './BoxDrawing';
+import { DropPreview } from './DropPreview';
+import { StatusLine } from './StatusLine';
+import type { DragTracker } from './useDragTracker';
+
+const styles = StyleSheet.create({
+  panel: { marginHorizontal: MARGIN, marginTop: 4 },
+});
+
+interface BoxPanelProps {
+  shape: Shape;
+  gauges: Gauge[];
+  grid: Size;
+  tracker: DragTracker;
+}
+
+/** The box and its status line, under the previews of a dish in hand. */
+export function BoxPanel({ shape, gauges, grid, tracker }: BoxPanelProps) {
+  const helping = useHand(({ held }) => held?.helping);
+  return (
+    <View style={styles.panel}>
+      <BoxDrawing shape={shape} gauges={gauges} grid={grid} tracker={tracker} />
+      <StatusLine gauges={gauges} />
+      {helping &&
+        dropPreviews(gauges, helping).map((preview, index) => (
+          <DropPreview key={index} preview={preview} grid={grid} />
+        ))}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Id } from '../models/records';
+import { statusOver, type BoxStatus } from './boxStatus';
+import {
+  forecastFor,
+  holds,
+  withoutHelping,
+  type Gauge,
+  type Helping,
+} from './gauges';
+
+/** What a drop would do to one gauge. */
+export interface DropPreview {
+  /** It applies to a drop on any of these compartments. */
+  targetIds: Id[];
+  gauge: Gauge;
+  forecast: Gauge;
+  status: BoxStatus | null;
+}
+
+/** One for each compartment and, for a move, one for the compartment left behind. */
+export function dropPreviews(
+  gauges: readonly Gauge[],
+  helping: Helping,
+): DropPreview[] {
+  const arrivals = gauges.map(gauge => ({
+    targetIds: [gauge.compartment.id],
+    gauge,
+    forecast: forecastFor(gauge, helping),
+    status: statusOver(gauge, helping),
+  }));
+  const source = gauges.find(gauge => holds(gauge, helping.placementId));
+  if (!source) return arrivals;
+
+  const departure = {
+    targetIds: gauges
+      .filter(gauge => gauge !== source)
+      .map(gauge => gauge.compartment.id),
+    gauge: source,
+    forecast: withoutHelping(source, helping),
+    status: null,
+  };
+  return [...arrivals, departure];
+}
