@@ -1,6 +1,6 @@
 import type { Dish } from '../models/records';
 import { cached, sortBy } from '../utils/collections';
-import { countOf, toSearchKey } from '../utils/text';
+import { countOf, searchKeyOf, toSearchKey } from '../utils/text';
 
 export const QUICK_MINUTES = 15;
 
@@ -11,8 +11,6 @@ const FILTERS = {
 };
 
 export type LarderFilter = keyof typeof FILTERS;
-
-const searchKeyOf = cached((dish: Dish) => toSearchKey(dish.name));
 
 const alphabetical = cached((dishes: readonly Dish[]) =>
   sortBy(dishes, searchKeyOf, dish => dish.id),

@@ -2,7 +2,7 @@ import type { ItemDraft } from '../models/forms/itemForm';
 import type { Id, Ingredient, ShoppingItem } from '../models/records';
 import type { Household, Plan } from '../models/tables';
 import { getById, groupBy, sortBy } from '../utils/collections';
-import { initialOf, toSearchKey } from '../utils/text';
+import { initialOf, searchKeyOf } from '../utils/text';
 import {
   inShoppingOrder,
   type IngredientTotal,
@@ -95,8 +95,8 @@ export interface ShoppingLine {
   heading: string | null;
 }
 
-function letterOf({ name }: ShoppingItem): string {
-  const initial = initialOf(toSearchKey(name));
+function letterOf(item: ShoppingItem): string {
+  const initial = initialOf(searchKeyOf(item));
   return /\p{L}/u.test(initial) ? initial : '#';
 }
 

@@ -1,7 +1,7 @@
 import type { Unit } from '../models/records';
 import { groupBy, sortBy } from '../utils/collections';
 import { sum } from '../utils/numbers';
-import { toNameKey, toSearchKey } from '../utils/text';
+import { searchKeyOf, toNameKey } from '../utils/text';
 import { PARTS_PER_PORTION, servingParts } from './servings';
 import { amountToBuy, baseThousandths, baseUnitOf, type Amount } from './units';
 
@@ -22,12 +22,7 @@ export interface IngredientTotal extends Amount {
 export function inShoppingOrder<Row extends { name: string; key: string }>(
   rows: readonly Row[],
 ): Row[] {
-  const keyed = rows.map(row => ({ row, name: toSearchKey(row.name) }));
-  return sortBy(
-    keyed,
-    ({ name }) => name,
-    ({ row }) => row.key,
-  ).map(({ row }) => row);
+  return sortBy(rows, searchKeyOf, row => row.key);
 }
 
 /** Merges uses into rows as shown. Each takes the spelling of its first use. */

@@ -10,7 +10,7 @@ import {
 /** A week is named by the Monday inside it, whichever day it starts on. */
 export type Week = CalendarDate;
 
-const DAYS_IN_WEEK = 7;
+export const DAYS_IN_WEEK = 7;
 
 export function weekOf(date: CalendarDate, startsOn: WeekStartsOn): Week {
   const weekday = weekdayOf(date);

@@ -16,13 +16,10 @@ import { FAILED, tryLoad } from '../utils/device/toasts';
 export function BoxLayout({ navigation, route }: StackProps<'BoxLayout'>) {
   const { eaterId, date } = route.params;
   const planner = usePlanner();
-  const { household, plan, settings } = usePlannerState(state => state);
-  const view = buildBoxView(
-    household,
-    plan,
-    { eaterId, date },
-    settings.weekStartsOn,
-  );
+  const household = usePlannerState(state => state.household);
+  const plan = usePlannerState(state => state.plan);
+  const startsOn = usePlannerState(state => state.settings.weekStartsOn);
+  const view = buildBoxView(household, plan, { eaterId, date }, startsOn);
 
   // New for each day, which is what clears Undo.
   const controls = useMemo(

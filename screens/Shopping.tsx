@@ -73,10 +73,13 @@ export function Shopping({ navigation }: TabProps<'Shopping'>) {
         />
       ) : (
         <FlatList
+          // A new week starts at the top, and draws its first rows first.
+          key={list?.week}
           testID="shopping-list"
           data={lines}
           keyExtractor={line => line.item.key}
           renderItem={({ item: line }) => <ShoppingRow {...line} />}
+          initialNumToRender={12}
           windowSize={3}
           contentContainerStyle={layout.list}
         />

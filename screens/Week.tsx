@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Button } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
 import { TabPage } from '../components/common/TabPage';
@@ -5,7 +6,7 @@ import { NoPeople } from '../components/people/NoPeople';
 import { WeekCard } from '../components/week/WeekCard';
 import { WeekRail } from '../components/week/WeekRail';
 import { copyLastWeek } from '../context/actions/weekActions';
-import { usePlanner, usePlannerState } from '../context/PlannerContext';
+import { usePlanner, usePlannerStateWhile } from '../context/PlannerContext';
 import { describeCopy } from '../data/copyWeek';
 import { buildRail, summariseRail, type RailCell } from '../data/weekRail';
 import type { TabProps } from '../navigation/routes';
@@ -14,9 +15,8 @@ import { FAILED, showNotice, trySave } from '../utils/device/toasts';
 
 export function Week({ navigation }: TabProps<'Week'>) {
   const planner = usePlanner();
-  const { household, plan, week, settings, today } = usePlannerState(
-    state => state,
-  );
+  const { household, plan, week, settings, today } =
+    usePlannerStateWhile(useIsFocused());
   const rail = buildRail(household, plan, week, settings);
 
   function open({ eaterId, date, chips }: RailCell) {

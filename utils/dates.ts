@@ -2,17 +2,21 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A day as `YYYY-MM-DD`. It is not an instant, so no clock change moves it. */
 export type CalendarDate = string;
+
+/** In local time. No clock change skips or repeats noon. */
+function noonOn(date: CalendarDate): Date {
+  return new Date(`${date}T12:00:00`);
+}
 
 export function toCalendarDate(instant: Date): CalendarDate {
   return lightFormat(instant, 'yyyy-MM-dd');
 }
 
 export function shiftDate(date: CalendarDate, days: number): CalendarDate {
-  return toCalendarDate(addDays(parseISO(date), days));
+  return toCalendarDate(addDays(noonOn(date), days));
 }
 
 export function dateRun(first: CalendarDate, length: number): CalendarDate[] {
@@ -20,12 +24,12 @@ export function dateRun(first: CalendarDate, length: number): CalendarDate[] {
 }
 
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from));
+  return differenceInCalendarDays(noonOn(to), noonOn(from));
 }
 
 /** 0 for Sunday to 6 for Saturday. */
 export function weekdayOf(date: CalendarDate): number {
-  return parseISO(date).getDay();
+  return noonOn(date).getDay();
 }
 
 const PATTERNS = {
@@ -42,5 +46,5 @@ export function formatDate(
   date: CalendarDate,
   pattern: keyof typeof PATTERNS,
 ): string {
-  return format(parseISO(date), PATTERNS[pattern]);
+  return format(noonOn(date), PATTERNS[pattern]);
 }

@@ -1,3 +1,5 @@
+import { cached } from './collections';
+
 /** Letters whose stroke or ligature Unicode does not treat as an accent. */
 const PLAIN_LETTERS: Record<string, string> = {
   ø: 'o',
@@ -36,6 +38,10 @@ export function toSearchKey(name: string): string {
     .normalize('NFC')
     .replace(/[øłđıßæœ]/g, letter => PLAIN_LETTERS[letter] ?? letter);
 }
+
+export const searchKeyOf = cached((record: { name: string }) =>
+  toSearchKey(record.name),
+);
 
 export function initialOf(name: string): string {
   const [first = ''] = name;

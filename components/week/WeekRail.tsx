@@ -17,8 +17,8 @@ import { palette } from '../../styles/palette';
 import type { CalendarDate } from '../../utils/dates';
 import { AppText } from '../common/AppText';
 import { EaterBadge } from '../people/EaterBadge';
-import { DayCell } from './DayCell';
 import { DayHeading } from './DayHeading';
+import { RailCells } from './RailCells';
 import { RailLegend } from './RailLegend';
 import { NAMES_WIDTH, RAIL_GAP, railMetrics } from './railMetrics';
 
@@ -53,9 +53,9 @@ interface WeekRailProps {
 /** Names stay put while the days scroll, and dates while the names do. */
 export function WeekRail({ rail, today, onOpen, children }: WeekRailProps) {
   const { days, rows } = rail;
-  const { columnWidth, chipHeight, rowHeight } = railMetrics(
-    useWindowDimensions().fontScale,
-  );
+  const todayColumn = days.findIndex(day => day.date === today);
+  const metrics = railMetrics(useWindowDimensions(), Math.max(todayColumn, 0));
+  const { columnWidth, rowHeight, openingX } = metrics;
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const scrolled = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(event =>
@@ -66,8 +66,6 @@ export function WeekRail({ rail, today, onOpen, children }: WeekRailProps) {
   }));
 
   const firstDate = days[0]?.date;
-  const todayColumn = days.findIndex(day => day.date === today);
-  const openingX = Math.max(todayColumn, 0) * (columnWidth + RAIL_GAP);
   useEffect(() => {
     scroller.current?.scrollTo({ x: openingX, animated: false });
   }, [scroller, firstDate, openingX]);
@@ -121,16 +119,7 @@ export function WeekRail({ rail, today, onOpen, children }: WeekRailProps) {
               key={row.eater.id}
               style={[styles.row, { height: rowHeight(row) }]}
             >
-              {row.cells.map((cell, column) => (
-                <DayCell
-                  key={column}
-                  cell={cell}
-                  eaterName={row.eater.name}
-                  width={columnWidth}
-                  chipHeight={chipHeight}
-                  onOpen={onOpen}
-                />
-              ))}
+              <RailCells row={row} metrics={metrics} onOpen={onOpen} />
             </View>
           ))}
         </Animated.ScrollView>
