@@ -1,4 +1,4 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Planner } from './planner';
 import type { PlannerState } from './plannerState';
@@ -16,10 +16,10 @@ export function usePlannerState<Part>(select: (state: PlannerState) => Part) {
   return useStore(usePlanner().store, select);
 }
 
-const ignoreChanges = () => () => {};
-
-/** The whole state, for a costly screen that can catch up when it is next seen. */
+/** The whole state, held still while a costly screen is out of view. */
 export function usePlannerStateWhile(isInView: boolean): PlannerState {
-  const { subscribe, getState } = usePlanner().store;
-  return useSyncExternalStore(isInView ? subscribe : ignoreChanges, getState);
+  const [lastSeen, setLastSeen] = useState(usePlanner().store.getState);
+  const state = usePlannerState(latest => (isInView ? latest : lastSeen));
+  if (state !== lastSeen) setLastSeen(state);
+  return state;
 }

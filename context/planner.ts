@@ -9,7 +9,7 @@ import type { Repository } from '../storage/repository';
 import { toCalendarDate } from '../utils/dates';
 import { stateAfter, type PlannerState } from './plannerState';
 
-export interface Services {
+interface Services {
   repository: Repository;
   newId: () => Id;
   now: () => Date;

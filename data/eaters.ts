@@ -1,20 +1,10 @@
 import type { EaterDraft } from '../models/forms/eaterForm';
 import type { Eater, Id, Placement, Timestamp } from '../models/records';
 import type { Change, Household, Plan } from '../models/tables';
-import { findById, idsOf, sortBy } from '../utils/collections';
+import { findById, idsOf } from '../utils/collections';
 import { diffRows } from './changes';
 import { compartmentsOf, matchCompartments } from './compartments';
 import { isPacked, reviseBoxes } from './packingOrder';
-
-export function inOrderAdded<Row extends { id: Id; createdAt: Timestamp }>(
-  rows: readonly Row[],
-): Row[] {
-  return sortBy(
-    rows,
-    row => row.createdAt,
-    row => row.id,
-  );
-}
 
 /** The first of the colours that the fewest eaters have. */
 export function leastUsedColour(

@@ -10,7 +10,7 @@ interface Content {
   portions: number;
 }
 
-export interface FillInput {
+interface FillInput {
   capacityMl: number;
   portionScale: number;
   contents: readonly Content[];

@@ -54,7 +54,7 @@ export function keepWarning(
     : null;
 }
 
-export interface DishFact {
+interface DishFact {
   text: string;
   isWarning: boolean;
 }

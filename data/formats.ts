@@ -1,10 +1,9 @@
 import type { FormatDraft } from '../models/forms/formatForm';
 import type { Id, Placement, Timestamp } from '../models/records';
 import type { Change, Household } from '../models/tables';
-import { findById, idsOf } from '../utils/collections';
+import { findById, idsOf, inOrderAdded } from '../utils/collections';
 import { diffRows } from './changes';
 import { compartmentsOf } from './compartments';
-import { inOrderAdded } from './eaters';
 import { reviseBoxes } from './packingOrder';
 
 export function droppedCompartments(

@@ -3,7 +3,7 @@ import type { RowChange } from '../models/tables';
 import { groupBy, sortBy } from '../utils/collections';
 import { diffRows } from './changes';
 
-export interface PackedPlacement extends Placement {
+interface PackedPlacement extends Placement {
   compartmentId: Id;
   packOrder: number;
 }

@@ -1,14 +1,14 @@
 import type { Eater, Id, Ingredient } from '../models/records';
 import type { Plan } from '../models/tables';
+import { inOrderAdded } from '../utils/collections';
 import type { CalendarDate } from '../utils/dates';
 import { roundTo, sum } from '../utils/numbers';
 import { countOf } from '../utils/text';
 import { placementsAt } from './plan';
-import { inOrderAdded } from './eaters';
 import { PARTS_PER_PORTION, servingParts } from './servings';
 import { baseUnitOf } from './units';
 
-export interface Batch {
+interface Batch {
   portions: number;
   /** Who gets how much, after their scale. */
   shares: { eater: Eater; portions: number }[];

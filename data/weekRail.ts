@@ -1,11 +1,10 @@
 import type { Eater, Placement, Settings } from '../models/records';
 import type { Household, Plan } from '../models/tables';
-import { getById, unique } from '../utils/collections';
+import { getById, inOrderAdded, unique } from '../utils/collections';
 import { shiftDate, type CalendarDate } from '../utils/dates';
 import { sum } from '../utils/numbers';
 import { countOf, joinParts } from '../utils/text';
 import { placementsAt, planWithin, type BoxAddress } from './plan';
-import { inOrderAdded } from './eaters';
 import {
   busyReason,
   cookingDates,

@@ -40,12 +40,13 @@ for (const [timezoneId, localTime, weekStartsOn, first, last] of [
 
       const dates = dateRun(first, 7);
       expect(dates.at(-1)).toBe(last);
-      const cells = await app
-        .button(/^Mia, /)
-        .evaluateAll(all => all.map(cell => cell.ariaLabel.split(':')[0]));
-      expect(cells).toEqual(
-        dates.map(date => `Mia, ${formatDate(date, 'spoken')}`),
-      );
+      await expect
+        .poll(() =>
+          app
+            .button(/^Mia, /)
+            .evaluateAll(all => all.map(cell => cell.ariaLabel.split(':')[0])),
+        )
+        .toEqual(dates.map(date => `Mia, ${formatDate(date, 'spoken')}`));
       await expect(
         app.heading(`${formatDate(localTime.slice(0, 10), 'spoken')}, today`),
       ).toBeInViewport({ ratio: 0.9 });

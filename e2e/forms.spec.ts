@@ -38,6 +38,21 @@ test('errors show beside their fields, and the first takes the focus', async ({
   ]);
 });
 
+test('a mistake at the foot of a small screen is brought up with its message', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.launch();
+  await app.tab('Boxes').tap();
+  await app.tap('Describe a box you own');
+  await app.field('Name').fill('Tin');
+  await gridCell(app, 1, 1).tap();
+  await gridCell(app, 6, 4).tap();
+  await app.tap('Save');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('going back from five typed ingredients asks first', async ({ app }) => {
   await app.launch();
   await newDish(app);

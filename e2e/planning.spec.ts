@@ -69,6 +69,34 @@ test('names stay put and dates follow while the days scroll', async ({
   expect(await name.boundingBox()).toEqual(before);
 });
 
+test('dates stay over their days when a box opens during a scroll', async ({
+  app,
+  page,
+}) => {
+  await app.launchWith(...household);
+  await app.cell('Leo', 'Friday').evaluate(async cell => {
+    cell.scrollIntoView({ inline: 'center' });
+    await new Promise(requestAnimationFrame);
+    cell.click();
+  });
+  await expect(app.shown('box')).toBeVisible();
+  await page.waitForTimeout(300);
+  await app.tap('Back');
+  const leftOf = async target => (await target.boundingBox()).x;
+  await expect(app.cell('Leo', 'Friday')).toBeInViewport({ ratio: 1 });
+  expect(await leftOf(app.heading(/^Friday/))).toBe(
+    await leftOf(app.cell('Leo', 'Friday')),
+  );
+});
+
+test('a notice does not follow the user into a box', async ({ app }) => {
+  await app.launchWith(...household);
+  await app.tap('Copy last week');
+  await expect(app.toast).toBeVisible();
+  await app.openBox('Mia', 'Monday');
+  await expect(app.toast).toBeHidden({ timeout: 1500 });
+});
+
 test('a keep warning shows on the chip and on the row', async ({ app }) => {
   await expect(app.cell('Leo', 'Friday')).toHaveAccessibleName(
     /Rice: Made Mon, keeps 2 days/,

@@ -13,6 +13,7 @@ import { ItemEditor } from '../screens/ItemEditor';
 import { PrepSheet } from '../screens/PrepSheet';
 import { Settings } from '../screens/Settings';
 import { palette } from '../styles/palette';
+import { hideToast } from '../utils/device/toasts';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { useCurrentDay } from './useCurrentDay';
@@ -47,7 +48,15 @@ export function AppNavigator({ lastTab }: AppNavigatorProps) {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={({ route }) => ({
+          // A notice follows the user back to the tabs, but would cover the tray.
+          focus: () => {
+            if (route.name !== 'Tabs') hideToast();
+          },
+        })}
+      >
         <Stack.Screen name="Tabs">
           {() => <Tabs lastTab={lastTab} />}
         </Stack.Screen>

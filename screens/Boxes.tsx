@@ -6,10 +6,10 @@ import { TabPage } from '../components/common/TabPage';
 import { FormatThumbnail } from '../components/formats/FormatThumbnail';
 import { usePlanner, usePlannerState } from '../context/PlannerContext';
 import { compartmentsOf } from '../data/compartments';
-import { inOrderAdded } from '../data/eaters';
 import type { Id } from '../models/records';
 import type { TabProps } from '../navigation/routes';
 import { layout } from '../styles/layout';
+import { inOrderAdded } from '../utils/collections';
 import { sum } from '../utils/numbers';
 import { countOf } from '../utils/text';
 

@@ -5,11 +5,10 @@ import { TabPage } from '../components/common/TabPage';
 import { EaterBadge } from '../components/people/EaterBadge';
 import { NoPeople } from '../components/people/NoPeople';
 import { usePlanner, usePlannerState } from '../context/PlannerContext';
-import { inOrderAdded } from '../data/eaters';
 import type { Id } from '../models/records';
 import type { TabProps } from '../navigation/routes';
 import { layout } from '../styles/layout';
-import { getById } from '../utils/collections';
+import { getById, inOrderAdded } from '../utils/collections';
 
 export function People({ navigation }: TabProps<'People'>) {
   const { newId } = usePlanner();

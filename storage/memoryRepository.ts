@@ -3,7 +3,7 @@ import type { Change, Rows, TableName, Tables } from '../models/tables';
 import { assertConstraints } from './memoryConstraints';
 import { PARENTS_FIRST, type Filter, type Repository } from './repository';
 
-export interface MemoryRepository extends Repository {
+interface MemoryRepository extends Repository {
   rejectNextWrite(): void;
 }
 

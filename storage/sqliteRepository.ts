@@ -4,7 +4,7 @@ import { PARENTS_FIRST, type Filter, type Repository } from './repository';
 import { deleteSql, selectSql, upsertSql } from './statements';
 
 /** The part of expo-sqlite's database that we use. */
-export interface Connection {
+interface Connection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: string[]): Promise<unknown>;
   getFirstAsync<Row>(sql: string, params: string[]): Promise<Row | null>;

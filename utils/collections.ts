@@ -70,3 +70,13 @@ export function sortBy<Item>(
 export function unique<Item>(items: readonly Item[]): Item[] {
   return [...new Set(items)];
 }
+
+export function inOrderAdded<Row extends Identified & { createdAt: string }>(
+  rows: readonly Row[],
+): Row[] {
+  return sortBy(
+    rows,
+    row => row.createdAt,
+    row => row.id,
+  );
+}

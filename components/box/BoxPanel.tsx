@@ -11,7 +11,7 @@ import { StatusLine } from './StatusLine';
 import type { DragTracker } from './useDragTracker';
 
 const styles = StyleSheet.create({
-  panel: { marginHorizontal: MARGIN, marginTop: 4 },
+  panel: { marginHorizontal: MARGIN, marginVertical: 4 },
 });
 
 interface BoxPanelProps {

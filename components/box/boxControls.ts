@@ -12,7 +12,7 @@ import { createBoxCommands } from './boxCommands';
 import { createHand, NOTHING_HELD, type Held } from './hand';
 
 /** How a drag ended. `inPlace` is a hold that never moved: a slow tap. */
-export type Release = 'dropped' | 'inPlace' | 'cancelled';
+type Release = 'dropped' | 'inPlace' | 'cancelled';
 
 /** Everything a finger can do to one box. Drags and taps share these steps. */
 export function createBoxControls(planner: Planner, address: BoxAddress) {

@@ -1,5 +1,5 @@
 import { FormikProvider, getIn, useFormik, type FormikValues } from 'formik';
-import { useRef, useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import {
   Keyboard,
   Platform,
@@ -21,6 +21,9 @@ const styles = StyleSheet.create({
   save: { marginRight: 12 },
 });
 
+/** Enough for the field's label, and the name of the row that it is in. */
+const ROOM_ABOVE_MISTAKE = 96;
+
 /** Resolves to false when the user backs out, which keeps the form open. */
 type Outcome = Promise<boolean | void>;
 
@@ -30,7 +33,7 @@ interface FormScreenProps<Values> {
   schema: ISchema<unknown>;
   onSave: (values: Values) => Outcome;
   deletion?: { label: string; onDelete: () => Outcome };
-  scrollRef?: Ref<ScrollViewInstance>;
+  scrollRef?: RefObject<ScrollViewInstance | null>;
   children: ReactNode;
 }
 
@@ -49,6 +52,8 @@ export function FormScreen<Values extends FormikValues>({
   const [triedToSave, setTriedToSave] = useState(false);
   const [finished, setFinished] = useState(false);
   const busy = useRef(false);
+  const ownScrollRef = useRef<ScrollViewInstance>(null);
+  const scroller = scrollRef ?? ownScrollRef;
 
   async function finishWith(work: () => Outcome) {
     if (busy.current) return;
@@ -70,11 +75,26 @@ export function FormScreen<Values extends FormikValues>({
   });
   useLeaveGuard(form.dirty, finished);
 
+  /** Near the top, so that no keyboard hides the message under it. */
+  function showMistakeIn(input: TextInputInstance) {
+    const content = scroller.current?.getInnerViewRef();
+    input.focus();
+    if (!content) return;
+    input.measureLayout(content, (_, y) =>
+      scroller.current?.scrollTo({
+        y: Math.max(y - ROOM_ABOVE_MISTAKE, 0),
+        animated: false,
+      }),
+    );
+  }
+
   async function save() {
     setTriedToSave(true);
     const errors = await form.validateForm();
-    [...inputs].find(([name]) => getIn(errors, name))?.[1].focus();
-    await form.submitForm();
+    const [, firstMistake] =
+      [...inputs].find(([name]) => getIn(errors, name)) ?? [];
+    if (firstMistake) showMistakeIn(firstMistake);
+    else await form.submitForm();
   }
 
   return (
@@ -84,7 +104,7 @@ export function FormScreen<Values extends FormikValues>({
         <Button label="Save" style={styles.save} onPress={save} />
       </BackHeader>
       <ScrollView
-        ref={scrollRef}
+        ref={scroller}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.page}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Helping } from '../../data/gauges';
 import { helpingLabel } from '../../data/gaugeWords';
 import type { Id } from '../../models/records';
@@ -6,6 +6,11 @@ import { layout } from '../../styles/layout';
 import { palette } from '../../styles/palette';
 import { listedHelpings, type GaugeMetrics } from './gaugeMetrics';
 import { GaugeText } from './GaugeText';
+
+const styles = StyleSheet.create({
+  sharedLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
+  count: { flexShrink: 0 },
+});
 
 interface GaugeDishesProps {
   helpings: Helping[];
@@ -23,9 +28,10 @@ export function GaugeDishes({
     helpings,
     metrics.dishLines,
   );
+  const sharesLine = metrics.dishLines === 1 && unlisted > 0;
   const line = { size: metrics.dish, weight: 'regular' } as const;
   return (
-    <View style={layout.fill}>
+    <View style={[layout.fill, sharesLine && styles.sharedLine]}>
       {hasMoreLine && (
         <GaugeText
           {...line}
@@ -39,11 +45,19 @@ export function GaugeDishes({
             key={helping.placementId}
             {...line}
             colour={isArriving ? palette.muted : palette.ink}
+            style={sharesLine && layout.shrink}
           >
             {`${isArriving ? '+ ' : ''}${helpingLabel(helping)}`}
           </GaugeText>
         );
       })}
+      {sharesLine && (
+        <GaugeText
+          {...line}
+          colour={palette.muted}
+          style={styles.count}
+        >{`+${unlisted}`}</GaugeText>
+      )}
     </View>
   );
 }

@@ -19,7 +19,7 @@ import { RowSlot } from './RowSlot';
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 12 },
-  title: { paddingHorizontal: MARGIN, paddingTop: 8, paddingBottom: 6 },
+  title: { paddingHorizontal: MARGIN, paddingTop: 4, paddingBottom: 6 },
   hint: { paddingHorizontal: MARGIN },
   card: { marginHorizontal: MARGIN, overflow: 'hidden', borderRadius: 16 },
 });

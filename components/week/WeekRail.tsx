@@ -1,16 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
-import Animated, {
-  useAnimatedRef,
-  useAnimatedStyle,
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import type { Rail, RailCell } from '../../data/weekRail';
 import { layout, MARGIN } from '../../styles/layout';
 import { palette } from '../../styles/palette';
@@ -21,6 +16,7 @@ import { DayHeading } from './DayHeading';
 import { RailCells } from './RailCells';
 import { RailLegend } from './RailLegend';
 import { NAMES_WIDTH, RAIL_GAP, railMetrics } from './railMetrics';
+import { useRailScroll } from './useRailScroll';
 
 const styles = StyleSheet.create({
   headings: {
@@ -56,26 +52,17 @@ export function WeekRail({ rail, today, onOpen, children }: WeekRailProps) {
   const todayColumn = days.findIndex(day => day.date === today);
   const metrics = railMetrics(useWindowDimensions(), Math.max(todayColumn, 0));
   const { columnWidth, rowHeight, openingX } = metrics;
-  const scroller = useAnimatedRef<Animated.ScrollView>();
-  const scrolled = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(event =>
-    scrolled.set(event.contentOffset.x),
+  const { scrollerProps, headingsStyle } = useRailScroll(
+    days[0]?.date,
+    openingX,
   );
-  const followScroll = useAnimatedStyle(() => ({
-    transform: [{ translateX: -scrolled.get() }],
-  }));
-
-  const firstDate = days[0]?.date;
-  useEffect(() => {
-    scroller.current?.scrollTo({ x: openingX, animated: false });
-  }, [scroller, firstDate, openingX]);
 
   return (
     <ScrollView stickyHeaderIndices={[1]}>
       <View>{children}</View>
       <View style={styles.headings}>
         <View style={styles.headingWindow}>
-          <Animated.View style={[styles.row, followScroll]}>
+          <Animated.View style={[styles.row, headingsStyle]}>
             {days.map((day, column) => (
               <DayHeading
                 key={column}
@@ -106,12 +93,9 @@ export function WeekRail({ rail, today, onOpen, children }: WeekRailProps) {
           ))}
         </View>
         <Animated.ScrollView
-          ref={scroller}
+          {...scrollerProps}
           horizontal
           testID="rail"
-          onScroll={onScroll}
-          // On a phone, the first scrollTo can come before there is any content.
-          contentOffset={{ x: openingX, y: 0 }}
           contentContainerStyle={styles.days}
         >
           {rows.map(row => (

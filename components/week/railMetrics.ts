@@ -1,7 +1,7 @@
 import type { ScaledSize } from 'react-native';
 import type { RailRow } from '../../data/weekRail';
 import { DAYS_IN_WEEK } from '../../data/weeks';
-import { COLUMN_WIDTH } from '../../styles/layout';
+import { COLUMN_WIDTH, MARGIN } from '../../styles/layout';
 
 export const NAMES_WIDTH = 72;
 export const RAIL_GAP = 8;
@@ -18,15 +18,16 @@ export function railMetrics(
   const chipHeight = 8 + 19 * fontScale;
   const columnWidth = 128 * Math.max(fontScale, 1);
   const stride = columnWidth + RAIL_GAP;
-  const columnsInView = (Math.min(width, COLUMN_WIDTH) - NAMES_WIDTH) / stride;
-  // Near the week's end, the rail cannot scroll as far as it is asked to.
-  const leftEdge = Math.min(openingColumn, DAYS_IN_WEEK - columnsInView);
+  const viewWidth = Math.min(width, COLUMN_WIDTH) - NAMES_WIDTH;
+  const daysWidth = DAYS_IN_WEEK * stride - RAIL_GAP + MARGIN;
+  const openingX = Math.min(openingColumn * stride, daysWidth - viewWidth);
   return {
     chipHeight,
     columnWidth,
-    openingX: openingColumn * stride,
+    openingX,
     opensInView: (column: number) =>
-      column + 1 > leftEdge && column < leftEdge + columnsInView,
+      (column + 1) * stride > openingX &&
+      column * stride < openingX + viewWidth,
     rowHeight({ cells }: RailRow) {
       const lines = cells.map(
         cell => cell.chips.length + (cell.overPercent === null ? 0 : 1),

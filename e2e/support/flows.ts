@@ -46,7 +46,7 @@ export async function addPerson(
   await save(app);
 }
 
-export interface DishInput {
+interface DishInput {
   name: string;
   ml: string;
   minutes?: string;

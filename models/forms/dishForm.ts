@@ -11,14 +11,14 @@ import {
   type NumberRule,
 } from './fields';
 
-export interface IngredientValues {
+interface IngredientValues {
   id: Id;
   name: string;
   quantity: string;
   unit: Unit;
 }
 
-export interface DishValues {
+interface DishValues {
   name: string;
   portionMl: string;
   prepMinutes: string;

@@ -4,7 +4,7 @@ import { MAX_LENGTH, RANGE } from '../limits';
 import type { Id, ShoppingItem, Unit } from '../records';
 import { nameField, numberField, readNumber } from './fields';
 
-export interface ItemValues {
+interface ItemValues {
   name: string;
   quantity: string;
   unit: Unit;

@@ -3,7 +3,7 @@ import { RANGE } from '../limits';
 import { DEFAULT_SETTINGS, type Settings, type WeekStartsOn } from '../records';
 import { numberField, readNumber } from './fields';
 
-export interface SettingsValues {
+interface SettingsValues {
   weekStartsOn: WeekStartsOn;
   busyMinutesThreshold: string;
 }

@@ -6,6 +6,10 @@ export function showNotice(message: string): void {
   announce(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function showFailure(message: string) {
   // At the top, where no keyboard can cover it.
   Toast.show({ type: 'failure', text1: message, position: 'top' });
