@@ -8,6 +8,8 @@ import type { CalendarDate } from '../utils/dates';
 export interface ShoppingList {
   week: Week;
   items: ShoppingItem[];
+  /** Tells a week with no dishes from one whose dishes list no ingredients. */
+  hasDishes: boolean;
   /** The last rebuild could not be saved, so these rows may be behind the plan. */
   isStale: boolean;
 }

@@ -25,6 +25,21 @@ test('a manual item needs no plan, and can be deleted', async ({ app }) => {
   ).toBeVisible();
 });
 
+test('planned dishes with no ingredients lead to the larder', async ({
+  app,
+}) => {
+  await app.launchWith(
+    schoolBox(),
+    eater('Mia'),
+    dish('Apple', 90),
+    box('Mia', MONDAY, [['Apple', MAIN]]),
+  );
+  await app.tab('Shopping').tap();
+  await expect(app.page.getByText('No ingredients to buy')).toBeVisible();
+  await app.tap('Go to Larder');
+  await expect(app.listRow('Apple')).toBeVisible();
+});
+
 test('starting the week on Sunday keeps dates, ticks and manual items', async ({
   app,
   page,

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
-import { EmptyState } from '../components/common/EmptyState';
 import { TabPage } from '../components/common/TabPage';
+import { EmptyList } from '../components/shopping/EmptyList';
 import { ShoppingRow } from '../components/shopping/ShoppingRow';
 import { WeekCard } from '../components/week/WeekCard';
 import { rebuildShopping } from '../context/actions/shoppingActions';
@@ -64,12 +64,9 @@ export function Shopping({ navigation }: TabProps<'Shopping'>) {
         </WeekCard>
       </View>
       {list?.isStale === false && lines.length === 0 ? (
-        <EmptyState
-          icon="shopping-cart"
-          title="Plan dishes for this week first"
-          message="Their ingredients are added up here. You can also add items of your own."
-          actionLabel="Go to Week"
-          onAction={() => navigation.navigate('Week')}
+        <EmptyList
+          hasDishes={list.hasDishes}
+          onGoTo={tab => navigation.navigate(tab)}
         />
       ) : (
         <FlatList

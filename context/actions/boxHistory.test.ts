@@ -2,7 +2,8 @@ import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 import { buildBoxView } from '../../data/boxView';
 import { measureFill } from '../../data/fill';
-import { findGauge, forecastFor, helpingOf } from '../../data/gauges';
+import { dropPreviews } from '../../data/dropPreviews';
+import { findGauge, helpingOf } from '../../data/gauges';
 import { openSqliteRepository } from '../../storage/sqliteRepository';
 import { dump, plannerWith, storedBox } from '../../testing/planner';
 import {
@@ -15,6 +16,7 @@ import {
   VEG,
 } from '../../testing/records';
 import { connectSqlite } from '../../testing/sqlite';
+import { unique } from '../../utils/collections';
 import { getById } from '../../utils/collections';
 import { createBoxHistory } from './boxHistory';
 
@@ -152,10 +154,9 @@ test('any run of edits, undos and failed writes leaves order, gauges and preview
         dishId,
         portions,
       });
-      const preview = forecastFor(
-        findGauge(viewOf(planner).gauges, edit.compartmentId),
-        helping,
-      );
+      const forecasts = dropPreviews(viewOf(planner).gauges, helping)
+        .filter(({ targetIds }) => targetIds.includes(edit.compartmentId))
+        .map(({ forecast }) => forecast);
 
       connection.failAfter(failsAt);
       const saving = move.kind === 'undo' ? history.undo() : history.edit(edit);
@@ -169,10 +170,16 @@ test('any run of edits, undos and failed writes leaves order, gauges and preview
       } else if (saved !== undefined) {
         const next = editModel(model, edit);
         if (JSON.stringify(next) !== JSON.stringify(model)) models.push(next);
-        if (edit.kind === 'place' && from !== edit.compartmentId) {
-          expect(findGauge(viewOf(planner).gauges, edit.compartmentId)).toEqual(
-            preview,
-          );
+        if (edit.kind === 'place') {
+          const touchedIds = unique([
+            edit.compartmentId,
+            from ?? edit.compartmentId,
+          ]);
+          expect(
+            touchedIds.map(touchedId =>
+              findGauge(viewOf(planner).gauges, touchedId),
+            ),
+          ).toEqual(forecasts);
         }
       }
       expect(await storedBox(planner, 'Mia', address.date)).toEqual(

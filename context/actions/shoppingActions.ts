@@ -30,12 +30,13 @@ export function rebuildShopping(planner: Planner) {
       ingredientUses(household, planned, ingredients),
     );
     const items = rebuiltItems(stored, totals, week, planner.newId);
+    const list = { week, hasDishes: planned.placements.length > 0 };
 
     try {
       await planner.commit({ shoppingItems: diffRows(stored, items) });
-      store.setState({ shopping: { week, items, isStale: false } });
+      store.setState({ shopping: { ...list, items, isStale: false } });
     } catch (error) {
-      store.setState({ shopping: { week, items: stored, isStale: true } });
+      store.setState({ shopping: { ...list, items: stored, isStale: true } });
       throw error;
     }
   });
