@@ -16,8 +16,7 @@ import {
   VEG,
 } from '../../testing/records';
 import { connectSqlite } from '../../testing/sqlite';
-import { unique } from '../../utils/collections';
-import { getById } from '../../utils/collections';
+import { getById, unique } from '../../utils/collections';
 import { createBoxHistory } from './boxHistory';
 
 const address = { eaterId: 'Mia', date: '2027-01-11' };
