@@ -13,6 +13,7 @@ interface StatusLineProps {
 export function StatusLine({ gauges }: StatusLineProps) {
   const { putBack } = useBoxControls();
   const held = useHand(hand => hand.held);
+  const isDropped = useHand(hand => hand.isDropped);
   const spotlight = useHand(hand => hand.spotlight);
   const status = held
     ? statusWhileHolding(held.helping, held.by)
@@ -24,7 +25,7 @@ export function StatusLine({ gauges }: StatusLineProps) {
       status={status}
     >
       {status.fix && <FixButton fix={status.fix} message={status.lead} />}
-      {held?.by === 'tap' && (
+      {held?.by === 'tap' && !isDropped && (
         <Button tone="link" label="Cancel" onPress={putBack} />
       )}
     </StatusCard>
