@@ -10,8 +10,9 @@ import {
   VEG,
 } from '../testing/records';
 import { applyBoxEdit } from './boxEdits';
-import { statusAtRest, statusOver } from './boxStatus';
-import { findGauge, helpingOf, readGauges } from './gauges';
+import { statusAtRest } from './boxStatus';
+import { dropPreviews } from './dropPreviews';
+import { helpingOf, readGauges } from './gauges';
 
 const household = tablesOf([
   schoolBox(),
@@ -29,7 +30,10 @@ test('a hovered compartment says what it would read', () => {
     portions: 1,
   });
   const gauges = gaugesOf(packed([['Rice', MAIN]]));
-  const over = target => statusOver(findGauge(gauges, target), karaage);
+  const over = target =>
+    dropPreviews(gauges, karaage).find(({ targetIds }) =>
+      targetIds.includes(target),
+    ).status;
   expect(over(MAIN)).toEqual({
     lead: 'Main 50 → 88%',
     rest: 'snug · 36 ml left',

@@ -4,8 +4,6 @@ import { countOf, joinParts } from '../utils/text';
 import {
   fewerPortionsThatFit,
   findGauge,
-  forecastFor,
-  holds,
   isOver,
   type Gauge,
   type Helping,
@@ -57,9 +55,8 @@ export function statusWhileHolding(
 }
 
 /** While a dish in hand is over this compartment. */
-export function statusOver(target: Gauge, helping: Helping): BoxStatus {
-  if (holds(target, helping.placementId)) return readingOf(target, false);
-  const forecast = forecastFor(target, helping);
+export function statusOver(target: Gauge, forecast: Gauge): BoxStatus {
+  if (forecast === target) return readingOf(target, false);
   return {
     lead: named(target, `${target.fill.percent} → ${forecast.fill.percent}%`),
     rest: roomLabel(forecast),

@@ -17,17 +17,20 @@ export interface DropPreview {
   status: BoxStatus | null;
 }
 
-/** One for each compartment and, for a move, one for the compartment left behind. */
+/** One for each gauge, in order, and then one for the gauge that a move leaves. */
 export function dropPreviews(
   gauges: readonly Gauge[],
   helping: Helping,
 ): DropPreview[] {
-  const arrivals = gauges.map(gauge => ({
-    targetIds: [gauge.compartment.id],
-    gauge,
-    forecast: forecastFor(gauge, helping),
-    status: statusOver(gauge, helping),
-  }));
+  const arrivals = gauges.map(gauge => {
+    const forecast = forecastFor(gauge, helping);
+    return {
+      targetIds: [gauge.compartment.id],
+      gauge,
+      forecast,
+      status: statusOver(gauge, forecast),
+    };
+  });
   const source = gauges.find(gauge => holds(gauge, helping.placementId));
   if (!source) return arrivals;
 

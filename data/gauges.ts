@@ -96,7 +96,7 @@ export function fewerPortionsThatFit(gauge: Gauge): Helping | undefined {
   return undefined;
 }
 
-/** What a gauge would read once this helping is dropped on it. */
+/** A gauge after this helping is dropped on it: the same one, if it holds it. */
 export function forecastFor(gauge: Gauge, helping: Helping): Gauge {
   return holds(gauge, helping.placementId)
     ? gauge

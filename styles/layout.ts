@@ -28,7 +28,7 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  /** Gives a view its own layer in a browser, so that moving it paints nothing. */
+  /** Gives a view its own layer in a browser, so what it passes over is not redrawn. */
   moving: { backfaceVisibility: 'hidden' },
   lifted: { boxShadow: `0 6px 16px ${palette.shadow}` },
 });

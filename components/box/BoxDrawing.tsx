@@ -1,6 +1,7 @@
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { findGauge, forecastFor, holds, type Gauge } from '../../data/gauges';
+import type { DropPreview } from '../../data/dropPreviews';
+import { findGauge, type Gauge } from '../../data/gauges';
 import type { Shape } from '../../models/records';
 import { BoxOutline } from '../formats/BoxOutline';
 import type { Size } from '../formats/gridGeometry';
@@ -13,19 +14,28 @@ import { useLiftPan } from './useLiftPan';
 interface BoxDrawingProps {
   shape: Shape;
   gauges: Gauge[];
+  previews: DropPreview[];
   grid: Size;
   tracker: DragTracker;
 }
 
-export function BoxDrawing({ shape, gauges, grid, tracker }: BoxDrawingProps) {
+export function BoxDrawing({
+  shape,
+  gauges,
+  previews,
+  grid,
+  tracker,
+}: BoxDrawingProps) {
   const { lift, pressCompartment } = useBoxControls();
   const { gridRef } = tracker;
-  const held = useHand(hand => hand.held);
+  const heldBy = useHand(({ held }) => held?.by);
   const spotlightId = useHand(hand => hand.spotlight?.compartmentId);
-  const hintFor = (gauge: Gauge) =>
-    held && !holds(gauge, held.helping.placementId)
-      ? forecastFor(gauge, held.helping).fill
+  const hintAt = (index: number) => {
+    const preview = previews[index];
+    return preview && preview.forecast !== preview.gauge
+      ? preview.forecast.fill
       : null;
+  };
 
   const liftDishAt: OnLift = (compartmentId, y) => {
     const gauge = findGauge(gauges, compartmentId);
@@ -35,12 +45,7 @@ export function BoxDrawing({ shape, gauges, grid, tracker }: BoxDrawingProps) {
     if (helping) lift(helping);
   };
   // With a dish chosen by tap, a slow tap must place it, not lift another.
-  const holdToMove = useLiftPan(
-    tracker,
-    'hold',
-    liftDishAt,
-    held?.by !== 'tap',
-  );
+  const holdToMove = useLiftPan(tracker, 'hold', liftDishAt, heldBy !== 'tap');
 
   return (
     <BoxOutline shape={shape}>
@@ -51,11 +56,11 @@ export function BoxDrawing({ shape, gauges, grid, tracker }: BoxDrawingProps) {
           testID="box"
           style={grid}
         >
-          {gauges.map(gauge => (
+          {gauges.map((gauge, index) => (
             <CompartmentGauge
               key={gauge.compartment.id}
               gauge={gauge}
-              hint={hintFor(gauge)}
+              hint={hintAt(index)}
               isOutlined={gauge.compartment.id === spotlightId}
               grid={grid}
               onPress={pressCompartment}

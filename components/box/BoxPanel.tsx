@@ -24,14 +24,21 @@ interface BoxPanelProps {
 /** The box and its status line, under the previews of a dish in hand. */
 export function BoxPanel({ shape, gauges, grid, tracker }: BoxPanelProps) {
   const helping = useHand(({ held }) => held?.helping);
+  const previews = helping ? dropPreviews(gauges, helping) : [];
+
   return (
     <View style={styles.panel}>
-      <BoxDrawing shape={shape} gauges={gauges} grid={grid} tracker={tracker} />
+      <BoxDrawing
+        shape={shape}
+        gauges={gauges}
+        previews={previews}
+        grid={grid}
+        tracker={tracker}
+      />
       <StatusLine gauges={gauges} />
-      {helping &&
-        dropPreviews(gauges, helping).map((preview, index) => (
-          <DropPreview key={index} preview={preview} grid={grid} />
-        ))}
+      {previews.map((preview, index) => (
+        <DropPreview key={index} preview={preview} grid={grid} />
+      ))}
     </View>
   );
 }

@@ -40,7 +40,6 @@ export const DropPreview = memo(function DropPreview({
     display: isShown.get() ? 'flex' : 'none',
   }));
   const metrics = gaugeMetrics(gauge.compartment, grid);
-  const changes = forecast.helpings.length !== gauge.helpings.length;
 
   return (
     <Animated.View aria-hidden testID="preview" style={[styles.layer, reveal]}>
@@ -49,7 +48,7 @@ export const DropPreview = memo(function DropPreview({
           gauge={forecast}
           metrics={metrics}
           isOutlined={targetIds.includes(gauge.compartment.id)}
-          fromPercent={changes ? gauge.fill.percent : undefined}
+          fromPercent={forecast === gauge ? undefined : gauge.fill.percent}
           arrivingId={forecast.helpings[gauge.helpings.length]?.placementId}
         >
           <PreviewBar

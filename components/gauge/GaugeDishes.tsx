@@ -24,11 +24,10 @@ export function GaugeDishes({
   arrivingId,
   metrics,
 }: GaugeDishesProps) {
-  const { listed, unlisted, hasMoreLine } = listedHelpings(
+  const { listed, unlisted, hasMoreLine, sharesLine } = listedHelpings(
     helpings,
     metrics.dishLines,
   );
-  const sharesLine = metrics.dishLines === 1 && unlisted > 0;
   const line = { size: metrics.dish, weight: 'regular' } as const;
   return (
     <View style={[layout.fill, sharesLine && styles.sharedLine]}>

@@ -77,12 +77,17 @@ export function sizeToFit(text: string, width: number, fontSize: number) {
   return Math.min(fontSize, width / ems);
 }
 
-/** The latest helpings that have a line each; the others share the first. */
+/** The latest helpings that have a line each; the others are only counted. */
 export function listedHelpings(helpings: readonly Helping[], lines: number) {
   const room = helpings.length > lines && lines > 1 ? lines - 1 : lines;
   const listed = helpings.slice(Math.max(helpings.length - room, 0));
   const unlisted = helpings.length - listed.length;
-  return { listed, unlisted, hasMoreLine: unlisted > 0 && lines > 1 };
+  return {
+    listed,
+    unlisted,
+    hasMoreLine: unlisted > 0 && lines > 1,
+    sharesLine: unlisted > 0 && lines === 1,
+  };
 }
 
 /** The dish whose line is nearest to `y` on the grid, or else the last added. */
