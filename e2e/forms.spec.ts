@@ -7,13 +7,9 @@ import {
   fillDish,
   fillTwoTier,
   gridCell,
+  newDish,
   save,
 } from './support/flows';
-
-async function newDish(app) {
-  await app.tab('Larder').tap();
-  await app.tap(/^(Add a dish you actually make|New dish)$/);
-}
 
 test('errors show beside their fields, and the first takes the focus', async ({
   app,

@@ -41,6 +41,8 @@ const household = [
 
 test.beforeEach(({ app }) => app.launchWith(...household));
 
+const leftOf = async target => (await target.boundingBox()).x;
+
 async function edit(app, tab, name) {
   await app.tab(tab).tap();
   await app.listRow(name).tap();
@@ -62,7 +64,6 @@ test('names stay put and dates follow while the days scroll', async ({
   const name = page.getByText('Leo', { exact: true });
   const before = await name.boundingBox();
   await app.cell('Leo', 'Friday').scrollIntoViewIfNeeded();
-  const leftOf = async locator => Math.round((await locator.boundingBox()).x);
   await expect
     .poll(() => leftOf(app.heading('Friday 15 January')))
     .toBe(await leftOf(app.cell('Leo', 'Friday')));
@@ -73,7 +74,6 @@ test('dates stay over their days when a box opens during a scroll', async ({
   app,
   page,
 }) => {
-  await app.launchWith(...household);
   await app.cell('Leo', 'Friday').evaluate(async cell => {
     cell.scrollIntoView({ inline: 'center' });
     await new Promise(requestAnimationFrame);
@@ -82,7 +82,6 @@ test('dates stay over their days when a box opens during a scroll', async ({
   await expect(app.shown('box')).toBeVisible();
   await page.waitForTimeout(300);
   await app.tap('Back');
-  const leftOf = async target => (await target.boundingBox()).x;
   await expect(app.cell('Leo', 'Friday')).toBeInViewport({ ratio: 1 });
   expect(await leftOf(app.heading(/^Friday/))).toBe(
     await leftOf(app.cell('Leo', 'Friday')),
@@ -90,7 +89,6 @@ test('dates stay over their days when a box opens during a scroll', async ({
 });
 
 test('a notice does not follow the user into a box', async ({ app }) => {
-  await app.launchWith(...household);
   await app.tap('Copy last week');
   await expect(app.toast).toBeVisible();
   await app.openBox('Mia', 'Monday');

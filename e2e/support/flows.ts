@@ -71,9 +71,13 @@ export async function fillDish(
   }
 }
 
-export async function addDish(app: App, input: DishInput) {
+export async function newDish(app: App) {
   await app.tab('Larder').tap();
   await app.tap(/^(Add a dish you actually make|New dish)$/);
+}
+
+export async function addDish(app: App, input: DishInput) {
+  await newDish(app);
   await fillDish(app, input);
   await save(app);
 }
@@ -103,6 +107,7 @@ export async function expectReading(
   state: string,
 ) {
   const gauge = app.compartment(compartment);
+  await expect(app.previews).toHaveCount(0);
   await expect(gauge.getByTestId('reading')).toHaveText(`${percent}%`);
   await expect(gauge.getByRole('button')).toHaveAccessibleName(
     new RegExp(
